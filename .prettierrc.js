@@ -1,0 +1,8 @@
+module.exports = {
+    arrowParens: 'avoid',
+    semi: false,
+    singleQuote: true,
+    tabWidth: 4,
+    trailingComma: 'all',
+    printWidth: 100,
+}
