@@ -1,3 +1,9 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-};
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+        ['module-resolver', { alias: { '@': './src' } }],
+        // zod's ES module build uses `export * as`, which the preset does not transform.
+        '@babel/plugin-transform-export-namespace-from',
+        'react-native-worklets/plugin',
+    ],
+}

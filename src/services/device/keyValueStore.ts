@@ -1,0 +1,6 @@
+/** Holds small preferences. */
+export interface KeyValueStore {
+    getItem(key: string): Promise<string | null>
+    setItem(key: string, value: string): Promise<void>
+    clear(): Promise<void>
+}
