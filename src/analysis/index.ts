@@ -1,0 +1,7 @@
+export * from './analyzeTrack'
+export { computeCoverage } from './coverage'
+export * from './geometry/corners'
+export * from './geometry/homography'
+export * from './geometry/zones'
+export * from './track'
+export * from './viewSignature'
