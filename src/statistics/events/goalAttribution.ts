@@ -1,0 +1,39 @@
+import { OPPOSING_SIDE, type Goal, type Side } from '@/types'
+import type { DerivedPossession } from './types'
+
+/** A deflected or slowly rolling ball reaches the goal within this time of its release. */
+const MAX_GOAL_DELAY_MS = 3000
+
+function getSendingSide(goal: Goal): Side {
+    return goal.isOwnGoal ? OPPOSING_SIDE[goal.team] : goal.team
+}
+
+/** Whether `possession` can have sent the ball in, given the goal's team, own-goal mark and time. */
+export function isPlausibleSource(possession: DerivedPossession, goal: Goal): boolean {
+    return (
+        possession.team === getSendingSide(goal) &&
+        possession.startMs <= goal.tMs &&
+        goal.tMs - possession.endMs <= MAX_GOAL_DELAY_MS
+    )
+}
+
+/**
+ * Finds the source of `goal` among the possessions of the rally that it ended: the stored one while
+ * it is plausible, otherwise the sending team's last.
+ */
+export function findGoalSource(
+    goal: Goal,
+    rallyPossessions: readonly DerivedPossession[],
+): DerivedPossession | null {
+    const side = getSendingSide(goal)
+    let lastOfSide: DerivedPossession | null = null
+    for (const possession of rallyPossessions) {
+        if (possession.id === goal.possessionId && isPlausibleSource(possession, goal)) {
+            return possession
+        }
+        if (possession.team === side) {
+            lastOfSide = possession
+        }
+    }
+    return lastOfSide
+}
