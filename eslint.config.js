@@ -46,6 +46,10 @@ module.exports = [
                 'error',
                 { argsIgnorePattern: '^_', ignoreRestSiblings: true },
             ],
+            '@typescript-eslint/no-empty-object-type': [
+                'error',
+                { allowInterfaces: 'with-single-extends' },
+            ],
             'no-void': ['error', { allowAsStatement: true }],
         },
     },

@@ -5,7 +5,7 @@ export const TEAM_COLORS = [
     'green',
     'black',
     'white',
-    'grey',
+    'gray',
     'orange',
 ] as const
 export type TeamColor = (typeof TEAM_COLORS)[number]

@@ -1,0 +1,31 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { createStyleHook, RADIUS, SPACING, type Palette } from '@/theme'
+import { AppText } from './AppText'
+
+export interface BadgeProps {
+    label: string
+    tone?: keyof Palette
+}
+
+export function Badge({ label, tone = 'muted' }: BadgeProps): JSX.Element {
+    const styles = useStyles()
+    return (
+        <View style={styles.badge}>
+            <AppText variant="captionStrong" tone={tone}>
+                {label}
+            </AppText>
+        </View>
+    )
+}
+
+const useStyles = createStyleHook(({ colors }) =>
+    StyleSheet.create({
+        badge: {
+            paddingHorizontal: SPACING.sm + 2,
+            paddingVertical: 2,
+            borderRadius: RADIUS.pill,
+            backgroundColor: colors.raised,
+        },
+    }),
+)

@@ -1,0 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { JSX } from 'react'
+import type { RootStackParamList } from './routes'
+import { TabNavigator } from './TabNavigator'
+
+const Stack = createNativeStackNavigator<RootStackParamList>()
+type RootStack = typeof Stack
+
+declare module '@react-navigation/core' {
+    /** Types `useNavigation()` everywhere. */
+    interface RootNavigator extends RootStack {}
+}
+
+export function AppNavigator(): JSX.Element {
+    return (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Navigator>
+    )
+}

@@ -1,0 +1,40 @@
+import type { TextStyle } from 'react-native'
+
+/** Each weight is its own family, so no style sets `fontWeight`. */
+export const FONTS = {
+    regular: 'Barlow-Regular',
+    medium: 'Barlow-Medium',
+    semiBold: 'Barlow-SemiBold',
+    condensed: 'BarlowCondensed-SemiBold',
+    condensedBold: 'BarlowCondensed-Bold',
+} as const
+
+export const TYPE_SCALE = {
+    display: { fontFamily: FONTS.condensedBold, fontSize: 36, lineHeight: 44 },
+    heading: { fontFamily: FONTS.condensed, fontSize: 28, lineHeight: 34 },
+    title: { fontFamily: FONTS.condensed, fontSize: 20, lineHeight: 26 },
+    figureLarge: { fontFamily: FONTS.condensedBold, fontSize: 56, lineHeight: 64 },
+    figure: { fontFamily: FONTS.condensedBold, fontSize: 30, lineHeight: 36 },
+    figureSmall: { fontFamily: FONTS.condensedBold, fontSize: 22, lineHeight: 26 },
+    name: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
+    body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
+    bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20 },
+    caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+    captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
+    overline: {
+        fontFamily: FONTS.semiBold,
+        fontSize: 13,
+        lineHeight: 18,
+        letterSpacing: 0.8,
+        textTransform: 'uppercase',
+    },
+    button: {
+        fontFamily: FONTS.semiBold,
+        fontSize: 15,
+        lineHeight: 20,
+        letterSpacing: 0.7,
+        textTransform: 'uppercase',
+    },
+} as const satisfies Record<string, TextStyle>
+
+export type TextVariant = keyof typeof TYPE_SCALE

@@ -1,0 +1,37 @@
+import type { ByRod, CameraPosition, GoalType, SetFormat, TeamColor } from '@/types'
+
+export const UNKNOWN_PLAYER_NAME = 'Unknown player'
+
+export const COLOR_LABELS: Record<TeamColor, string> = {
+    red: 'Red',
+    blue: 'Blue',
+    yellow: 'Yellow',
+    green: 'Green',
+    black: 'Black',
+    white: 'White',
+    gray: 'Gray',
+    orange: 'Orange',
+}
+
+export const FORMAT_LABELS: Record<SetFormat, string> = {
+    '1v1': '1 vs 1',
+    '2v2': '2 vs 2',
+    relay: 'Relay',
+}
+
+export const ROD_LABELS: ByRod<string> = {
+    goalie: 'Goalie',
+    defense: 'Defense',
+    midfield: 'Midfield',
+    attack: 'Attack',
+}
+
+export const GOAL_TYPE_LABELS: Record<GoalType, string> = {
+    normal: 'Normal',
+    inOut: 'In-and-out',
+}
+
+export const CAMERA_POSITION_LABELS: Record<CameraPosition, string> = {
+    overhead: 'Overhead',
+    behindGoal: 'Behind a goal',
+}
