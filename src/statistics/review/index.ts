@@ -1,0 +1,4 @@
+export * from './goalTiming'
+export * from './lineupChanges'
+export * from './scoreCheck'
+export * from './splitSuggestions'
