@@ -1,0 +1,25 @@
+import type { CornerSuggestion } from '../../device/ballTracker'
+import type { AppContext } from '../appContext'
+import { requireSetVideo } from '../recordings/loadSetVideo'
+import { requireSet } from '../sets/requireSet'
+import type { FrameRequest } from './loadFrame'
+import { isSameView } from '@/analysis'
+import type { Corners } from '@/types'
+
+export interface CalibrationSuggestion extends CornerSuggestion {
+    /** The corners of the last calibration, if the camera's view has not changed since. */
+    lastCorners: Corners | null
+}
+
+export async function suggestCalibration(
+    context: AppContext,
+    { setId, tMs }: FrameRequest,
+): Promise<CalibrationSuggestion> {
+    const video = await requireSetVideo(context, await requireSet(context, setId))
+    const suggestion = await context.services.ballTracker.suggestCorners(video.path, tMs)
+    const { lastCalibration } = await context.repositories.preferences.load()
+    const isReusable =
+        lastCalibration !== null &&
+        isSameView(lastCalibration.viewSignature, suggestion.viewSignature)
+    return { ...suggestion, lastCorners: isReusable ? lastCalibration.corners : null }
+}

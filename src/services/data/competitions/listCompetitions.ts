@@ -1,0 +1,7 @@
+import type { AppContext } from '../appContext'
+import type { Competition } from '@/types'
+
+/** Returns matches and tournaments, newest first. */
+export function listCompetitions({ repositories }: AppContext): Promise<Competition[]> {
+    return repositories.competitions.list()
+}

@@ -1,0 +1,9 @@
+import type { Preferences } from '../../local/preferences'
+import type { AppContext } from '../appContext'
+
+export type { Preferences, ThemePreference } from '../../local/preferences'
+
+/** `lastSetup` may name a player or a match that has been deleted since. */
+export function loadPreferences({ repositories }: AppContext): Promise<Preferences> {
+    return repositories.preferences.load()
+}

@@ -1,0 +1,29 @@
+import type { AppContext } from '../appContext'
+import { attemptOptionalStep } from '../attemptOptionalStep'
+import { FRAME_FILE_PREFIX, getVideoPath } from './filePaths'
+
+async function deleteQueuedVideo(context: AppContext, fileName: string): Promise<void> {
+    const { files } = context.services
+    const { recordings, commit } = context.repositories
+    await files.deleteFile(getVideoPath(files, fileName))
+    await commit([recordings.prepareCompleteDeletion(fileName)])
+}
+
+async function deleteFrames({ services: { files } }: AppContext): Promise<void> {
+    for (const { name } of await files.listFiles(files.cacheDirectory)) {
+        if (name.startsWith(FRAME_FILE_PREFIX)) {
+            await files.deleteFile(`${files.cacheDirectory}/${name}`)
+        }
+    }
+}
+
+/** Deletes the queued videos and all still frames. What fails is retried at the next call. */
+export async function cleanUpFiles(context: AppContext): Promise<void> {
+    await attemptOptionalStep(async () => {
+        const fileNames = await context.repositories.recordings.listPendingDeletions()
+        for (const fileName of fileNames) {
+            await attemptOptionalStep(() => deleteQueuedVideo(context, fileName))
+        }
+    })
+    await attemptOptionalStep(() => deleteFrames(context))
+}

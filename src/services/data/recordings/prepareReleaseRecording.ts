@@ -1,0 +1,19 @@
+import type { Write } from '../../local/database'
+import type { AppContext } from '../appContext'
+import { requireRecord } from '../requireRecord'
+import type { GameSet } from '@/types'
+
+/**
+ * Prepares the deletion of the set's recording, unless another set still needs it. Commit it after
+ * the write that removes the set's reference, then call `cleanUpFiles`.
+ */
+export async function prepareReleaseRecording(
+    { repositories: { sets, recordings } }: AppContext,
+    { id, recordingId }: GameSet,
+): Promise<Write> {
+    if (recordingId === null) return []
+    const setIds = await sets.listIds({ recordingId })
+    if (setIds.some(setId => setId !== id)) return []
+    const { fileName } = await requireRecord(recordings, recordingId)
+    return recordings.prepareDelete(fileName)
+}

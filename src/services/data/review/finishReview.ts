@@ -1,0 +1,31 @@
+import { AppError } from '../../appError'
+import type { AppContext } from '../appContext'
+import { cleanUpFiles } from '../recordings/cleanUpFiles'
+import { prepareReleaseRecording } from '../recordings/prepareReleaseRecording'
+import { requireSet } from '../sets/requireSet'
+import { prepareCacheStatistics } from '../statistics/prepareCacheStatistics'
+import type { GameSet } from '@/types'
+
+/**
+ * Commits the result, the track's deletion and the video's queued deletion in one transaction, and
+ * only then deletes the file. Succeeds if the set is already done.
+ */
+export function finishReview(context: AppContext, setId: string): Promise<void> {
+    const { sets, events, tracks, commit } = context.repositories
+    return context.runExclusive(async () => {
+        const stored = await requireSet(context, setId, ['review', 'done'])
+        if (stored.status === 'done') return
+        const setEvents = await events.load(setId)
+        if (setEvents.goals.some(goal => goal.state === 'pending')) {
+            throw new AppError('goalsPending', `set ${setId} has a goal with state=pending`)
+        }
+        const set: GameSet = { ...stored, status: 'done', recordingId: null }
+        await commit([
+            sets.prepareSave(set),
+            prepareCacheStatistics(context, { set, ...setEvents }),
+            tracks.prepareDelete(setId),
+            await prepareReleaseRecording(context, stored),
+        ])
+        await cleanUpFiles(context)
+    })
+}

@@ -1,0 +1,86 @@
+import truncate from 'lodash/truncate'
+import uniq from 'lodash/uniq'
+import { v4 as createId } from 'uuid'
+import { AppError } from '../../appError'
+import type { Write } from '../../local/database'
+import type { AppContext } from '../appContext'
+import { requireRecord } from '../requireRecord'
+import { loadTrack } from '../sets/loadTrack'
+import { requireSet } from '../sets/requireSet'
+import { type SplitPoint, splitRecord } from './splitRecord'
+import { computeCoverage, type Track } from '@/analysis'
+import {
+    type Competition,
+    type GameSet,
+    MAX_COMPETITION_NAME_LENGTH,
+    type SetRecord,
+    SIDES,
+} from '@/types'
+
+/** Keeps a slip on the scrubber from making a set in which nothing can have happened. */
+export const MIN_SPLIT_PART_MS = 1000
+
+export interface SplitRequest extends SplitPoint {
+    setId: string
+}
+
+export interface SplitResult {
+    /** The first part keeps the set's id. */
+    secondSetId: string
+    matchId: string
+}
+
+/** Returns a match named after the set's opening lineups. */
+async function buildMatch({ repositories }: AppContext, set: GameSet): Promise<Competition> {
+    const players = await repositories.players.list()
+    const teamNames = SIDES.map(side => {
+        const { attackPlayerId, defensePlayerId } = set.teams[side].segments[0]
+        return uniq([attackPlayerId, defensePlayerId])
+            .map(id => players.find(player => player.id === id)?.name ?? 'Unknown player')
+            .join(' & ')
+    })
+    const name = truncate(teamNames.join(' vs '), {
+        length: MAX_COMPETITION_NAME_LENGTH,
+        omission: '…',
+    })
+    const { recordedAt: date, format } = set
+    return { id: createId(), kind: 'match', name, parentId: null, date, format }
+}
+
+function prepareSavePart(context: AppContext, part: SetRecord, track: Track | null): Write {
+    const { sets, events, tracks } = context.repositories
+    const { set } = part
+    return [
+        ...sets.prepareSave({ ...set, coverage: track && computeCoverage(track, set) }),
+        ...events.prepareSave(set.id, part),
+        ...(track ? tracks.prepareSave(set.id, track.slice(set).toBuffer()) : []),
+    ]
+}
+
+async function commitSplit(context: AppContext, request: SplitRequest): Promise<SplitResult> {
+    const { competitions, events, commit } = context.repositories
+    const { setId, atMs } = request
+    const set = await requireSet(context, setId, ['review'])
+    if (!(atMs >= set.startMs + MIN_SPLIT_PART_MS && atMs <= set.endMs - MIN_SPLIT_PART_MS)) {
+        throw new AppError('invalidSplitTime', `atMs=${atMs} is not in ${set.startMs}–${set.endMs}`)
+    }
+    const match = set.competitionId
+        ? await requireRecord(competitions, set.competitionId)
+        : await buildMatch(context, set)
+    const record = { set: { ...set, competitionId: match.id }, ...(await events.load(setId)) }
+    const track = await loadTrack(context, setId)
+    const secondSetId = createId()
+    const parts = splitRecord(record, request, secondSetId)
+    await commit([
+        competitions.prepareSave(match),
+        ...parts.map(part => prepareSavePart(context, part, track)),
+    ])
+    return { secondSetId, matchId: match.id }
+}
+
+/** Makes two sets of one match from a set in review, without analyzing anything again. */
+export function splitSet(context: AppContext, request: SplitRequest): Promise<SplitResult> {
+    return context.runOnce(`splitSet:${request.setId}:${request.atMs}`, () =>
+        context.runExclusive(() => commitSplit(context, request)),
+    )
+}

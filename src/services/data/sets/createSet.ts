@@ -1,0 +1,67 @@
+import { v4 as createId } from 'uuid'
+import { setSetupSchema } from '../../validation'
+import type { AppContext } from '../appContext'
+import { attemptOptionalStep } from '../attemptOptionalStep'
+import { getVideoPath } from '../recordings/filePaths'
+import { validateVideo } from '../recordings/validateVideo'
+import { requireRecord } from '../requireRecord'
+import type { GameSet, SetSetup } from '@/types'
+
+export interface NewSet {
+    setup: SetSetup
+    /** A file in the video directory, just recorded or orphaned. */
+    fileName: string
+}
+
+async function findSetOfVideo(context: AppContext, fileName: string): Promise<GameSet | undefined> {
+    const { recordings, sets } = context.repositories
+    const recording = (await recordings.list()).find(entry => entry.fileName === fileName)
+    return recording && requireRecord(sets, (await sets.listIds({ recordingId: recording.id }))[0])
+}
+
+/** For a video that states no recording time. */
+async function getFileTime({ services: { files } }: AppContext, fileName: string): Promise<number> {
+    const entries = await files.listFiles(files.videoDirectory)
+    return entries.find(entry => entry.name === fileName)?.modifiedAt ?? Date.now()
+}
+
+/**
+ * Creates a set in the status `calibrating`, or returns the one that `fileName` already has. After a
+ * failure the file stays, as an orphaned video.
+ */
+export function createSet(context: AppContext, { setup, fileName }: NewSet): Promise<GameSet> {
+    const { ballTracker, files } = context.services
+    const { competitions, recordings, sets, preferences, commit } = context.repositories
+    return context.runExclusive(async () => {
+        const existingSet = await findSetOfVideo(context, fileName)
+        if (existingSet) return existingSet
+
+        const video = await ballTracker.probeVideo(getVideoPath(files, fileName))
+        validateVideo(video)
+        const { recordedAt, ...videoFields } = video
+        const recording = { ...videoFields, id: createId(), fileName }
+        // A remembered setup may name a match that has been deleted since.
+        const match = setup.competitionId ? await competitions.load(setup.competitionId) : undefined
+        const set: GameSet = {
+            ...setSetupSchema.parse(setup),
+            id: createId(),
+            competitionId: match?.kind === 'match' ? match.id : null,
+            recordedAt: Math.round(recordedAt ?? (await getFileTime(context, fileName))),
+            status: 'calibrating',
+            recordingId: recording.id,
+            startMs: 0,
+            endMs: recording.durationMs,
+            corners: null,
+            calibrationMs: 0,
+            ballHint: null,
+            failureReason: null,
+            score: { A: 0, B: 0 },
+            analysisVersion: null,
+            coverage: null,
+            breaks: [],
+        }
+        await commit([recordings.prepareSave(recording), sets.prepareSave(set)])
+        await attemptOptionalStep(() => preferences.save({ lastSetup: setup }))
+        return set
+    })
+}

@@ -1,0 +1,14 @@
+import type { AppContext } from '../appContext'
+import { cleanUpFiles } from '../recordings/cleanUpFiles'
+import { prepareReleaseRecording } from '../recordings/prepareReleaseRecording'
+
+/** Also deletes the video, unless another set needs it. Succeeds if the set is already gone. */
+export function deleteSet(context: AppContext, setId: string): Promise<void> {
+    const { sets, commit } = context.repositories
+    return context.runExclusive(async () => {
+        const set = await sets.load(setId)
+        if (!set) return
+        await commit([sets.prepareDelete(setId), await prepareReleaseRecording(context, set)])
+        await cleanUpFiles(context)
+    })
+}

@@ -1,0 +1,15 @@
+import type { Write } from '../../local/database'
+import type { AppContext } from '../appContext'
+import { prepareCacheStatistics } from '../statistics/prepareCacheStatistics'
+import { countScore } from '@/statistics'
+import type { SetRecord } from '@/types'
+
+/** Prepares a set with its events, and with the score and statistics that follow from them. */
+export function prepareSaveRecord(context: AppContext, record: SetRecord): Write {
+    const { sets, events } = context.repositories
+    return [
+        ...sets.prepareSave({ ...record.set, score: countScore(record.goals) }),
+        ...events.prepareSave(record.set.id, record),
+        ...prepareCacheStatistics(context, record),
+    ]
+}

@@ -1,0 +1,25 @@
+import defaults from 'lodash/defaults'
+import { setSetupSchema, timestampSchema } from '../../validation'
+import type { AppContext } from '../appContext'
+import { assertCompetitionKind } from '../competitions/assertCompetitionKind'
+import { prepareCacheStatistics } from '../statistics/prepareCacheStatistics'
+import { requireSet } from './requireSet'
+import type { GameSet, SetSetup } from '@/types'
+
+export interface SetUpdate extends Partial<SetSetup & Pick<GameSet, 'recordedAt'>> {
+    setId: string
+}
+
+const editableFieldsSchema = setSetupSchema.extend({ recordedAt: timestampSchema })
+
+/** Events stay with their table side: to swap teams entered the wrong way round, swap `teams`. */
+export function updateSet(context: AppContext, { setId, ...changes }: SetUpdate): Promise<void> {
+    const { sets, events, commit } = context.repositories
+    return context.runExclusive(async () => {
+        const stored = await requireSet(context, setId)
+        const set = { ...stored, ...editableFieldsSchema.parse(defaults({}, changes, stored)) }
+        await assertCompetitionKind(context, set.competitionId, 'match')
+        const record = { set, ...(await events.load(setId)) }
+        await commit([sets.prepareSave(set), prepareCacheStatistics(context, record)])
+    })
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod'
+import type { KeyValueStore } from '../device/keyValueStore'
+import { cornersSchema, setSetupSchema } from '../validation'
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const
+export type ThemePreference = (typeof THEME_PREFERENCES)[number]
+
+const STORAGE_KEY = 'preferences'
+
+/** A value that is absent, or that another release wrote in another form, reads as its default. */
+const preferencesSchema = z.object({
+    theme: z.enum(THEME_PREFERENCES).catch('system'),
+    lastSetup: setSetupSchema.nullable().catch(null),
+    lastCalibration: z
+        .object({
+            corners: cornersSchema,
+            viewSignature: z.array(z.number()),
+        })
+        .nullable()
+        .catch(null),
+    /** Epoch milliseconds. */
+    lastBackupAt: z.number().nullable().catch(null),
+})
+export type Preferences = z.infer<typeof preferencesSchema>
+
+export interface PreferenceRepository {
+    load(): Promise<Preferences>
+    save(changes: Partial<Preferences>): Promise<void>
+    clear(): Promise<void>
+}
+
+export function createPreferenceRepository(store: KeyValueStore): PreferenceRepository {
+    const load = async (): Promise<Preferences> =>
+        preferencesSchema.parse(JSON.parse((await store.getItem(STORAGE_KEY)) ?? '{}'))
+
+    return {
+        load,
+        save: async changes =>
+            store.setItem(STORAGE_KEY, JSON.stringify({ ...(await load()), ...changes })),
+        clear: () => store.clear(),
+    }
+}

@@ -1,0 +1,34 @@
+import { desc, eq, type SQL } from 'drizzle-orm'
+import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { competitions } from '../schema'
+import type { Competition } from '@/types'
+
+export interface CompetitionRepository {
+    load(id: string): Promise<Competition | undefined>
+    /** Both lists start with the newest. */
+    list(): Promise<Competition[]>
+    listMatches(tournamentId: string): Promise<Competition[]>
+    prepareSave(competition: Competition): Write
+    /** What the competition held stays, unassigned. */
+    prepareDelete(id: string): Write
+    prepareDeleteAll(): Write
+}
+
+export function createCompetitionRepository(database: Database): CompetitionRepository {
+    const listWhere = (condition?: SQL): Promise<Competition[]> =>
+        database
+            .select()
+            .from(competitions)
+            .where(condition)
+            .orderBy(desc(competitions.date), competitions.id)
+
+    return {
+        load: async id => (await listWhere(eq(competitions.id, id))).at(0),
+        list: () => listWhere(),
+        listMatches: tournamentId => listWhere(eq(competitions.parentId, tournamentId)),
+        prepareSave: createUpsert(database, competitions),
+        prepareDelete: id =>
+            prepareWrite(database.delete(competitions).where(eq(competitions.id, id))),
+        prepareDeleteAll: () => prepareWrite(database.delete(competitions)),
+    }
+}

@@ -1,0 +1,42 @@
+import type { DatabaseConnection } from '../../device/databaseConnection'
+import type { KeyValueStore } from '../../device/keyValueStore'
+import { createDatabase, type Write } from '../database'
+import { createPreferenceRepository, type PreferenceRepository } from '../preferences'
+import { type CompetitionRepository, createCompetitionRepository } from './competitionRepository'
+import { createEventRepository, type EventRepository } from './eventRepository'
+import { createPlayerRepository, type PlayerRepository } from './playerRepository'
+import { createRecordingRepository, type RecordingRepository } from './recordingRepository'
+import { createSetRepository, type SetRepository } from './setRepository'
+import { createStatisticsRepository, type StatisticsRepository } from './statisticsRepository'
+import { createTrackRepository, type TrackRepository } from './trackRepository'
+
+export interface Repositories {
+    players: PlayerRepository
+    competitions: CompetitionRepository
+    recordings: RecordingRepository
+    sets: SetRepository
+    events: EventRepository
+    tracks: TrackRepository
+    statistics: StatisticsRepository
+    preferences: PreferenceRepository
+    /** Runs the results of the repositories' `prepare` methods in order, as one transaction. */
+    commit(writes: Write[]): Promise<void>
+}
+
+export function createRepositories(
+    connection: DatabaseConnection,
+    keyValueStore: KeyValueStore,
+): Repositories {
+    const database = createDatabase(connection)
+    return {
+        players: createPlayerRepository(database),
+        competitions: createCompetitionRepository(database),
+        recordings: createRecordingRepository(database),
+        sets: createSetRepository(database),
+        events: createEventRepository(database),
+        tracks: createTrackRepository(database),
+        statistics: createStatisticsRepository(database),
+        preferences: createPreferenceRepository(keyValueStore),
+        commit: writes => connection.executeBatch(writes.flat()),
+    }
+}

@@ -1,0 +1,37 @@
+import { eq } from 'drizzle-orm'
+import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { pendingFileDeletions, recordings } from '../schema'
+import type { Recording } from '@/types'
+
+export interface RecordingRepository {
+    load(id: string): Promise<Recording | undefined>
+    list(): Promise<Recording[]>
+    listPendingDeletions(): Promise<string[]>
+    prepareSave(recording: Recording): Write
+    /** Deletes the recording of `fileName`, if there is one, and queues the file for deletion. */
+    prepareDelete(fileName: string): Write
+    prepareCompleteDeletion(fileName: string): Write
+}
+
+export function createRecordingRepository(database: Database): RecordingRepository {
+    return {
+        load: async id =>
+            (await database.select().from(recordings).where(eq(recordings.id, id))).at(0),
+        list: () => database.select().from(recordings),
+        listPendingDeletions: async () =>
+            (await database.select().from(pendingFileDeletions)).map(row => row.fileName),
+        prepareSave: createUpsert(database, recordings),
+        prepareDelete: fileName => [
+            ...prepareWrite(database.delete(recordings).where(eq(recordings.fileName, fileName))),
+            ...prepareWrite(
+                database.insert(pendingFileDeletions).values({ fileName }).onConflictDoNothing(),
+            ),
+        ],
+        prepareCompleteDeletion: fileName =>
+            prepareWrite(
+                database
+                    .delete(pendingFileDeletions)
+                    .where(eq(pendingFileDeletions.fileName, fileName)),
+            ),
+    }
+}

@@ -1,0 +1,108 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm'
+import pick from 'lodash/pick'
+import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { lineupSegments, sets, teamSlots } from '../schema'
+import { buildSetCondition, type SetFilter } from './setFilter'
+import { type BySide, type GameSet, SIDES, type TeamSlot } from '@/types'
+
+const SUMMARY_KEYS = [
+    'id',
+    'competitionId',
+    'recordedAt',
+    'status',
+    'format',
+    'goalsPerLeg',
+    'startMs',
+    'endMs',
+    'analysisVersion',
+] as const
+
+/** What lists need of a set, without its calibration and tracking details. */
+export type SetSummary = Pick<GameSet, (typeof SUMMARY_KEYS)[number] | 'teams' | 'score'>
+
+/** Lists start with the oldest set, which is the playing order within a match. */
+export interface SetRepository {
+    load(id: string): Promise<GameSet | undefined>
+    list(filter?: SetFilter): Promise<GameSet[]>
+    listSummaries(filter?: SetFilter): Promise<SetSummary[]>
+    listIds(filter?: SetFilter): Promise<string[]>
+    prepareSave(set: GameSet): Write
+    prepareSaveScore(id: string, score: BySide<number>): Write
+    /** Both also delete the teams, track, events and statistics. */
+    prepareDelete(id: string): Write
+    prepareDeleteAll(): Write
+}
+
+/** Reads both teams with their segments as one JSON value, so that a set takes one row. */
+const TEAMS_FIELD = sql`(
+    select json_group_object(slot.side, json_object('color', slot.color, 'segments', json((
+        select json_group_array(json_object(
+            'startMs', segment.start_ms,
+            'attackPlayerId', segment.attack_player_id,
+            'defensePlayerId', segment.defense_player_id
+        ) order by segment.segment_index)
+        from lineup_segments segment
+        where segment.set_id = slot.set_id and segment.side = slot.side))))
+    from team_slots slot where slot.set_id = sets.id
+)`.mapWith((json: string): BySide<TeamSlot> => JSON.parse(json))
+
+const { scoreA, scoreB, ...SET_COLUMNS } = getTableColumns(sets)
+const NESTED_FIELDS = { teams: TEAMS_FIELD, score: { A: scoreA, B: scoreB } }
+const SET_FIELDS = { ...SET_COLUMNS, ...NESTED_FIELDS }
+const SUMMARY_FIELDS = { ...pick(SET_COLUMNS, SUMMARY_KEYS), ...NESTED_FIELDS }
+const PLAYING_ORDER = [sets.recordedAt, sets.startMs, sets.id]
+
+export function createSetRepository(database: Database): SetRepository {
+    const prepareUpsertSet = createUpsert(database, sets)
+    const prepareUpsertSlot = createUpsert(database, teamSlots)
+    const prepareUpsertSegment = createUpsert(database, lineupSegments)
+
+    const list = (filter: SetFilter = {}): Promise<GameSet[]> =>
+        database
+            .select(SET_FIELDS)
+            .from(sets)
+            .where(buildSetCondition(filter))
+            .orderBy(...PLAYING_ORDER)
+
+    const prepareSaveTeams = ({ id: setId, teams }: GameSet): Write => [
+        ...prepareWrite(database.delete(teamSlots).where(eq(teamSlots.setId, setId))),
+        ...SIDES.flatMap(side => [
+            ...prepareUpsertSlot({ setId, side, color: teams[side].color }),
+            ...teams[side].segments.flatMap((segment, segmentIndex) =>
+                prepareUpsertSegment({ ...segment, setId, side, segmentIndex }),
+            ),
+        ]),
+    ]
+
+    return {
+        load: async id => (await list({ id })).at(0),
+        list,
+        listSummaries: (filter = {}) =>
+            database
+                .select(SUMMARY_FIELDS)
+                .from(sets)
+                .where(buildSetCondition(filter))
+                .orderBy(...PLAYING_ORDER),
+        async listIds(filter = {}) {
+            const rows = await database
+                .select({ id: sets.id })
+                .from(sets)
+                .where(buildSetCondition(filter))
+                .orderBy(...PLAYING_ORDER)
+            return rows.map(row => row.id)
+        },
+        prepareSave: set => [
+            ...prepareUpsertSet({ ...set, scoreA: set.score.A, scoreB: set.score.B }),
+            ...prepareSaveTeams(set),
+        ],
+        prepareSaveScore: (id, score) =>
+            prepareWrite(
+                database
+                    .update(sets)
+                    .set({ scoreA: score.A, scoreB: score.B })
+                    .where(eq(sets.id, id)),
+            ),
+        prepareDelete: id => prepareWrite(database.delete(sets).where(eq(sets.id, id))),
+        prepareDeleteAll: () => prepareWrite(database.delete(sets)),
+    }
+}

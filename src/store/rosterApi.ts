@@ -1,0 +1,41 @@
+import { api } from './api'
+import { runUseCase } from './runUseCase'
+import { countPlayerSets } from '@/services/data/players/countPlayerSets'
+import { createPlayer } from '@/services/data/players/createPlayer'
+import { deletePlayer } from '@/services/data/players/deletePlayer'
+import { listPlayers } from '@/services/data/players/listPlayers'
+import { renamePlayer } from '@/services/data/players/renamePlayer'
+import type { Player } from '@/types'
+
+export const rosterApi = api.injectEndpoints({
+    endpoints: build => ({
+        listPlayers: build.query<Player[], void>({
+            queryFn: runUseCase(listPlayers),
+            providesTags: ['Player'],
+        }),
+        countPlayerSets: build.query<number, string>({
+            queryFn: runUseCase(countPlayerSets),
+            providesTags: ['Set'],
+        }),
+        createPlayer: build.mutation<Player, Pick<Player, 'name'>>({
+            queryFn: runUseCase(createPlayer),
+            invalidatesTags: ['Player'],
+        }),
+        renamePlayer: build.mutation<Player, Pick<Player, 'id' | 'name'>>({
+            queryFn: runUseCase(renamePlayer),
+            invalidatesTags: ['Player'],
+        }),
+        deletePlayer: build.mutation<void, string>({
+            queryFn: runUseCase(deletePlayer),
+            invalidatesTags: ['Player'],
+        }),
+    }),
+})
+
+export const {
+    useListPlayersQuery,
+    useCountPlayerSetsQuery,
+    useCreatePlayerMutation,
+    useRenamePlayerMutation,
+    useDeletePlayerMutation,
+} = rosterApi

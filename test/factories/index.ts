@@ -1,0 +1,4 @@
+export * from './competitionFactory'
+export * from './eventFactories'
+export * from './playerFactory'
+export * from './setFactories'
