@@ -1,18 +1,22 @@
 import type { ComponentType, Ref } from 'react'
 
+/** Keeps a fast ball distinct at 1080p and 60 fps, at 120 MB a minute. */
+export const RECORDING_BITS_PER_SECOND = 16_000_000
+
 /** `denied` can be asked again; `blocked` changes only in the system settings. */
 export type CameraPermission = 'notAsked' | 'granted' | 'denied' | 'blocked'
 
 export interface RecordingResult {
-    /** The system ended the recording, as on an incoming call. The file is playable. */
+    /** The system ended the recording, as on an incoming call. The file holds what was filmed. */
     wasInterrupted: boolean
 }
 
 export interface CameraRecorder {
     /** Records into `filePath` and resolves when the file is complete. */
     recordVideo(filePath: string): Promise<RecordingResult>
+    /** Does nothing if no recording runs. */
     stopRecording(): Promise<void>
-    /** Fixes focus and exposure at their present values, where the camera allows it. */
+    /** Meters the frame's center and fixes focus and exposure, where the camera allows it. */
     lockFocusAndExposure(): Promise<void>
 }
 

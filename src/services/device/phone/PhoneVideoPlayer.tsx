@@ -1,0 +1,44 @@
+import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react'
+import { StyleSheet } from 'react-native'
+import Video, { type VideoRef, ViewType } from 'react-native-video'
+import type { VideoPlayerProps } from '../videoPlayer'
+
+const PROGRESS_INTERVAL_MS = 50
+
+export function PhoneVideoPlayer({
+    ref,
+    uri,
+    isPaused,
+    playbackRate,
+    onLoad,
+    onTimeChange,
+    onEnd,
+    onError,
+}: VideoPlayerProps): ReactElement {
+    const videoRef = useRef<VideoRef>(null)
+    const source = useMemo(() => ({ uri }), [uri])
+    useImperativeHandle(ref, () => ({ seekTo: tMs => videoRef.current?.seek(tMs / 1000) }), [])
+
+    return (
+        <Video
+            ref={videoRef}
+            style={StyleSheet.absoluteFill}
+            source={source}
+            resizeMode="contain"
+            paused={isPaused}
+            rate={playbackRate}
+            progressUpdateInterval={PROGRESS_INTERVAL_MS}
+            // Unlike a surface, a texture follows screen transitions and rounded corners.
+            viewType={ViewType.TEXTURE}
+            // These three leave the user's music playing.
+            muted
+            disableFocus
+            mixWithOthers="mix"
+            onLoad={() => onLoad()}
+            onProgress={({ currentTime }) => onTimeChange(currentTime * 1000)}
+            onSeek={({ seekTime }) => onTimeChange(seekTime * 1000)}
+            onEnd={onEnd}
+            onError={() => onError()}
+        />
+    )
+}

@@ -1,0 +1,29 @@
+import Share from 'react-native-share'
+import { captureRef } from 'react-native-view-shot'
+import type { Sharing } from '../sharing'
+import { convertPathToUri, convertUriToPath } from './fileUri'
+import { phoneFileStore } from './phoneFileStore'
+
+export const phoneSharing: Sharing = {
+    async captureView(view) {
+        const temporaryPath = convertUriToPath(await captureRef(view, { format: 'png' }))
+        // On Android view-shot may write to the external cache, which cannot be shared.
+        const fileName = temporaryPath.slice(temporaryPath.lastIndexOf('/') + 1)
+        const path = `${phoneFileStore.cacheDirectory}/${fileName}`
+        await phoneFileStore.moveFile(temporaryPath, path)
+        return path
+    },
+    async openShareSheet({ title, message, filePaths, mimeType }) {
+        const { success } = await Share.open({
+            title,
+            subject: title,
+            message,
+            urls: filePaths.map(convertPathToUri),
+            type: mimeType,
+            failOnCancel: false,
+            // "Save Image" would ask for photo library access.
+            excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
+        })
+        return success ? 'shared' : 'cancelled'
+    },
+}
