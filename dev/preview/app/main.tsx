@@ -1,0 +1,18 @@
+import { createRoot } from 'react-dom/client'
+import { App } from '@/App'
+import { updateDeviceSettings } from '../deviceSettings'
+import '../fonts.css'
+import { createPreviewServices } from '../standIns/createPreviewServices'
+import './app.css'
+import { SimulatedSafeArea } from './SimulatedSafeArea'
+
+// A phone has its fonts before the first layout.
+await Promise.all([...document.fonts].map(font => font.load()))
+updateDeviceSettings({ isForeground: true })
+const services = await createPreviewServices()
+
+createRoot(document.getElementById('root')!).render(
+    <SimulatedSafeArea>
+        <App services={services} />
+    </SimulatedSafeArea>,
+)
