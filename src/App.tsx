@@ -1,11 +1,15 @@
-import type { JSX } from 'react'
-import { useColorScheme } from 'react-native'
+import { useState, type JSX } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { ThemedRoot } from '@/components/organisms/ThemedRoot'
+import { Provider as StoreProvider } from 'react-redux'
+import { RenderErrorBoundary } from '@/components/organisms/RenderErrorBoundary'
+import { ScreenProviders } from '@/components/organisms/ScreenProviders'
+import { StartGate } from '@/components/organisms/StartGate'
+import { ThemeProvider } from '@/components/organisms/ThemeProvider'
 import { ServicesContext } from '@/hooks/useServices'
 import { AppNavigator } from '@/navigation/AppNavigator'
+import { createAppContext } from '@/services/data/appContext'
 import type { Services } from '@/services/services'
-import { DARK_THEME, LIGHT_THEME } from '@/theme'
+import { createStore } from '@/store'
 
 export interface AppProps {
     services: Services
@@ -13,13 +17,21 @@ export interface AppProps {
 
 /** The entry point supplies the services and the safe area contexts. */
 export function App({ services }: AppProps): JSX.Element {
-    const theme = useColorScheme() === 'light' ? LIGHT_THEME : DARK_THEME
+    const [store] = useState(() => createStore(createAppContext(services)))
     return (
         <GestureHandlerRootView>
             <ServicesContext value={services}>
-                <ThemedRoot theme={theme}>
-                    <AppNavigator />
-                </ThemedRoot>
+                <StoreProvider store={store}>
+                    <ThemeProvider>
+                        <RenderErrorBoundary>
+                            <StartGate>
+                                <ScreenProviders>
+                                    <AppNavigator />
+                                </ScreenProviders>
+                            </StartGate>
+                        </RenderErrorBoundary>
+                    </ThemeProvider>
+                </StoreProvider>
             </ServicesContext>
         </GestureHandlerRootView>
     )

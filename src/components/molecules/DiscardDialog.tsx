@@ -1,0 +1,24 @@
+import type { JSX } from 'react'
+import type { LeaveGuard } from '@/hooks/useLeaveGuard'
+import { ConfirmDialog } from './ConfirmDialog'
+
+export interface DiscardDialogProps {
+    guard: LeaveGuard
+    message: string
+}
+
+/** Asks before the user leaves a screen with unsaved edits. */
+export function DiscardDialog({ guard, message }: DiscardDialogProps): JSX.Element | null {
+    if (!guard.isAsking) return null
+    return (
+        <ConfirmDialog
+            title="Discard changes?"
+            message={message}
+            confirmLabel="Discard"
+            cancelLabel="Keep editing"
+            isDestructive
+            onConfirm={guard.leave}
+            onCancel={guard.stay}
+        />
+    )
+}

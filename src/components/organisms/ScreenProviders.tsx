@@ -1,0 +1,31 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { useMemo, type JSX, type ReactNode } from 'react'
+import { PaperProvider } from 'react-native-paper'
+import { Icon, type IconName } from '@/components/atoms/Icon'
+import { useTheme } from '@/theme'
+import { createNavigationTheme, createPaperTheme } from '@/theme/libraryThemes'
+import { MessageProvider } from './MessageProvider'
+
+function renderPaperIcon(props: { name: string; size: number; color?: string }): JSX.Element {
+    return <Icon name={props.name as IconName} size={props.size} color={props.color} />
+}
+
+const PAPER_SETTINGS = { icon: renderPaperIcon }
+
+export interface ScreenProvidersProps {
+    children: ReactNode
+}
+
+/** Navigation, Paper and messages. Navigation is outermost, so that dialogs can navigate. */
+export function ScreenProviders({ children }: ScreenProvidersProps): JSX.Element {
+    const theme = useTheme()
+    const paperTheme = useMemo(() => createPaperTheme(theme), [theme])
+    const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme])
+    return (
+        <NavigationContainer theme={navigationTheme}>
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                <MessageProvider>{children}</MessageProvider>
+            </PaperProvider>
+        </NavigationContainer>
+    )
+}

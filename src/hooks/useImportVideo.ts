@@ -1,0 +1,30 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useImportVideoMutation } from '@/store'
+import type { SetSetup } from '@/types'
+import { useAction } from './useAction'
+
+export interface VideoImport {
+    importVideo: (setup: SetSetup) => void
+    isImporting: boolean
+    /** Show it with `VideoErrorDialog`. */
+    error: unknown
+    dismissError: () => void
+}
+
+/** Opens the picker, creates the set and replaces the current screen with its calibration. */
+export function useImportVideo(): VideoImport {
+    const navigation = useNavigation()
+    const [importVideo] = useImportVideoMutation()
+    const [error, setError] = useState<unknown>(null)
+    const action = useAction(async (setup: SetSetup) => {
+        const set = await importVideo(setup).unwrap()
+        if (set) navigation.dispatch(StackActions.replace('Calibration', { setId: set.id }))
+    }, setError)
+    return {
+        importVideo: action.run,
+        isImporting: action.isRunning,
+        error,
+        dismissError: () => setError(null),
+    }
+}
