@@ -1,0 +1,20 @@
+import sortBy from 'lodash/sortBy'
+import type { AppContext } from '../appContext'
+import { prepareSaveRecord } from '../sets/prepareSaveRecord'
+import { countLibrary, type Library, type LibraryCounts } from './library'
+import { selectAdditions } from './selectAdditions'
+
+/** Merges `library` by id in one transaction, and counts what it added. It overwrites nothing. */
+export function restoreBackup(context: AppContext, library: Library): Promise<LibraryCounts> {
+    const { players, competitions, commit } = context.repositories
+    return context.runExclusive(async () => {
+        const additions = await selectAdditions(context, library)
+        const parentsFirst = sortBy(additions.competitions, ({ parentId }) => parentId !== null)
+        await commit([
+            ...additions.players.map(players.prepareSave),
+            ...parentsFirst.map(competitions.prepareSave),
+            ...additions.records.map(record => prepareSaveRecord(context, record)),
+        ])
+        return countLibrary(additions)
+    })
+}
