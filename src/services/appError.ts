@@ -14,6 +14,7 @@ export type ErrorCode =
     | 'wrongSetStatus'
     | 'goalsPending'
     | 'invalidSplitTime'
+    | 'backupUnreadable'
     | 'backupDamaged'
     | 'backupForeign'
     | 'backupTooNew'

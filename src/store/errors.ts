@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@/services/appError'
+import { MAX_BACKUP_MEGABYTES } from '@/services/data/backup/backupFile'
 
 /** The `error` of every query and mutation. */
 export interface StoreError {
@@ -27,10 +28,11 @@ const MESSAGES: Record<ErrorCode, string> = {
     wrongSetStatus: 'This set has changed in the meantime. Open it again from your sets.',
     goalsPending: 'Confirm or reject every goal first.',
     invalidSplitTime: 'Choose a moment between the start and the end of the set.',
+    backupUnreadable: 'This file could not be opened as a Fivebar backup. Nothing was changed.',
     backupDamaged: 'This backup is damaged or incomplete. Nothing was changed.',
     backupForeign: 'This file is not a Fivebar backup. Nothing was changed.',
     backupTooNew: 'This backup is from a newer version of Fivebar. Update the app to restore it.',
-    backupTooLarge: 'This file is larger than 200 MB, the most a backup can be.',
+    backupTooLarge: `A backup can be ${MAX_BACKUP_MEGABYTES} MB at most, and this one is larger.`,
     exportFailed: 'The file could not be shared. Free up some storage and try again.',
 }
 

@@ -16,6 +16,7 @@ import {
     type SetRecord,
     SIDES,
 } from '@/types'
+import { UNKNOWN_PLAYER_NAME } from '@/utils/labels'
 
 /** Keeps a slip on the scrubber from making a set in which nothing can have happened. */
 export const MIN_SPLIT_PART_MS = 1000
@@ -36,7 +37,7 @@ async function buildMatch({ repositories }: AppContext, set: GameSet): Promise<C
     const teamNames = SIDES.map(side => {
         const { attackPlayerId, defensePlayerId } = set.teams[side].segments[0]
         return uniq([attackPlayerId, defensePlayerId])
-            .map(id => players.find(player => player.id === id)?.name ?? 'Unknown player')
+            .map(id => players.find(player => player.id === id)?.name ?? UNKNOWN_PLAYER_NAME)
             .join(' & ')
     })
     const name = truncate(teamNames.join(' vs '), {

@@ -21,6 +21,8 @@ export interface Repositories {
     preferences: PreferenceRepository
     /** Runs the results of the repositories' `prepare` methods in order, as one transaction. */
     commit(writes: Write[]): Promise<void>
+    /** Rewrites the database file, so that it keeps nothing of deleted rows. */
+    compact(): Promise<void>
 }
 
 export function createRepositories(
@@ -38,5 +40,8 @@ export function createRepositories(
         statistics: createStatisticsRepository(database),
         preferences: createPreferenceRepository(keyValueStore),
         commit: writes => connection.executeBatch(writes.flat()),
+        async compact() {
+            await connection.queryRows({ sql: 'VACUUM', params: [] })
+        },
     }
 }

@@ -1,0 +1,26 @@
+import type { AppContext } from '../appContext'
+import { attemptOptionalStep } from '../attemptOptionalStep'
+import { shareTextFiles } from '../export/shareTextFiles'
+import { savePreferences } from '../preferences/savePreferences'
+import { assertBackupSize, serializeBackup } from './backupFile'
+import { loadLibrary } from './library'
+
+/** Remembers the time unless the user cancels the share sheet. */
+export function shareBackup(context: AppContext): Promise<'shared' | 'cancelled'> {
+    return context.runOnce('shareBackup', async () => {
+        const createdAt = Date.now()
+        const text = serializeBackup({ ...(await loadLibrary(context)), createdAt })
+        // A file that could not be restored must not pass for a backup.
+        assertBackupSize(text.length)
+        const result = await shareTextFiles(context, {
+            title: 'Fivebar backup',
+            mimeType: 'application/json',
+            extension: 'json',
+            texts: { backup: text },
+        })
+        if (result === 'shared') {
+            await attemptOptionalStep(() => savePreferences(context, { lastBackupAt: createdAt }))
+        }
+        return result
+    })
+}

@@ -1,0 +1,35 @@
+import dayjs from 'dayjs'
+import type { Library } from '../backup/library'
+import { deriveSetStatistics, type SetStatistics } from '@/statistics'
+import type { GameSet } from '@/types'
+import { UNKNOWN_PLAYER_NAME } from '@/utils/labels'
+
+/** A set with the names and figures that both CSV files need. */
+export interface ExportedSet {
+    set: GameSet
+    statistics: SetStatistics
+    /** Local time, in a form that spreadsheets read as a date. */
+    date: string
+    matchName: string | null
+    tournamentName: string | null
+    getPlayerName: (playerId: string) => string
+}
+
+export function listExportedSets({ players, competitions, records }: Library): ExportedSet[] {
+    const playerNames = new Map(players.map(({ id, name }) => [id, name]))
+    const competitionsById = new Map(competitions.map(entry => [entry.id, entry]))
+    const getPlayerName = (id: string): string => playerNames.get(id) ?? UNKNOWN_PLAYER_NAME
+
+    return records.map(record => {
+        const { set } = record
+        const match = competitionsById.get(set.competitionId ?? '')
+        return {
+            set,
+            statistics: deriveSetStatistics(record),
+            date: dayjs(set.recordedAt).format('YYYY-MM-DD HH:mm'),
+            matchName: match?.name ?? null,
+            tournamentName: competitionsById.get(match?.parentId ?? '')?.name ?? null,
+            getPlayerName,
+        }
+    })
+}

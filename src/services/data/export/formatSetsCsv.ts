@@ -1,0 +1,61 @@
+import uniq from 'lodash/uniq'
+import type { ExportedSet } from './exportedSet'
+import { type CsvCell, formatCsv } from './formatCsv'
+import { getConversion, type RodStats } from '@/statistics'
+import { RODS, type Side, SIDES } from '@/types'
+import { COLOR_LABELS, FORMAT_LABELS } from '@/utils/labels'
+
+const SET_HEADER = ['Set ID', 'Date', 'Tournament', 'Match', 'Format', 'Duration (s)']
+const TEAM_HEADER = ['players', 'color', 'goals']
+
+const ROD_STAT_COLUMNS: Record<string, (stats: RodStats) => CsvCell> = {
+    ...Object.fromEntries(
+        RODS.map(rod => [`${rod} possessions`, (stats: RodStats) => stats.possessions[rod]]),
+    ),
+    'midfield passes completed': stats => stats.midfieldPasses,
+    'midfield passes attempted': stats => stats.midfieldPassAttempts,
+    'midfield goals': stats => stats.midfieldDirectGoals,
+    'clearances to midfield': stats => stats.clearancesToMid,
+    'clearances to attack': stats => stats.clearancesToAttack,
+    'clearances intercepted': stats => stats.clearancesIntercepted,
+    'usual tempo (ms)': stats => stats.tempoMedianMs,
+    'tempo spread (ms)': stats => stats.tempoIqrMs,
+    'readable tempo': stats => (stats.regularityFlag ? 'yes' : 'no'),
+}
+const STATISTICS_HEADER = ['attack goals', ...Object.keys(ROD_STAT_COLUMNS)]
+
+function listTeamCells({ set, getPlayerName }: ExportedSet, side: Side): CsvCell[] {
+    const { color, segments } = set.teams[side]
+    const playerIds = uniq(segments.flatMap(entry => [entry.attackPlayerId, entry.defensePlayerId]))
+    return [playerIds.map(getPlayerName).join(' & '), COLOR_LABELS[color], set.score[side]]
+}
+
+function listStatisticsCells({ statistics }: ExportedSet, side: Side): CsvCell[] {
+    if (!statistics.isTracked) {
+        return STATISTICS_HEADER.map(() => null)
+    }
+    return [
+        getConversion(statistics.counts[side]).count,
+        ...Object.values(ROD_STAT_COLUMNS).map(getCell => getCell(statistics.rodStats[side])),
+    ]
+}
+
+function repeatForSides(header: string[]): string[] {
+    return SIDES.flatMap(side => header.map(name => `Team ${side} ${name}`))
+}
+
+/** One row a set. The statistics of a set without tracking are empty. */
+export function formatSetsCsv(exportedSets: ExportedSet[]): string {
+    const rows = exportedSets.map(exported => [
+        exported.set.id,
+        exported.date,
+        exported.tournamentName,
+        exported.matchName,
+        FORMAT_LABELS[exported.set.format],
+        Math.round((exported.set.endMs - exported.set.startMs) / 1000),
+        ...SIDES.flatMap(side => listTeamCells(exported, side)),
+        ...SIDES.flatMap(side => listStatisticsCells(exported, side)),
+    ])
+    const header = [...SET_HEADER, ...[TEAM_HEADER, STATISTICS_HEADER].flatMap(repeatForSides)]
+    return formatCsv(header, rows)
+}

@@ -1,0 +1,33 @@
+import union from 'lodash/union'
+import type { AppContext } from '../appContext'
+import { attemptOptionalStep } from '../attemptOptionalStep'
+import { cleanUpFiles } from '../recordings/cleanUpFiles'
+
+async function deleteCachedFiles({ services: { files } }: AppContext): Promise<void> {
+    for (const { name } of await files.listFiles(files.cacheDirectory)) {
+        await files.deleteFile(`${files.cacheDirectory}/${name}`)
+    }
+}
+
+/** Deletes every record, video, exported file and preference. */
+export function deleteAllData(context: AppContext): Promise<void> {
+    const { files } = context.services
+    const { sets, competitions, players, recordings, preferences, commit, compact } =
+        context.repositories
+    return context.runExclusive(async () => {
+        const fileNames = union(
+            (await recordings.list()).map(recording => recording.fileName),
+            (await files.listFiles(files.videoDirectory)).map(entry => entry.name),
+        )
+        await commit([
+            sets.prepareDeleteAll(),
+            competitions.prepareDeleteAll(),
+            players.prepareDeleteAll(),
+            ...fileNames.map(recordings.prepareDelete),
+        ])
+        await cleanUpFiles(context)
+        await attemptOptionalStep(() => deleteCachedFiles(context))
+        await attemptOptionalStep(preferences.clear)
+        await attemptOptionalStep(compact)
+    })
+}
