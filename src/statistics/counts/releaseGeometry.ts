@@ -6,7 +6,7 @@ const OPPOSING_MIDFIELD_X = 9 / 16
 /** A path that ends this close to a line reached it: the ball's radius plus tracking error. */
 const REACH_TOLERANCE_X = 0.035
 /** A wall pass runs in the gap that the outermost figure leaves. */
-const WALL_MARGIN_Y = (1.5 * BALL_DIAMETER_MM) / TABLE_WIDTH_MM
+export const WALL_MARGIN_MM = 1.5 * BALL_DIAMETER_MM
 const GOAL_PART_WIDTH_Y = GOAL_WIDTH_MM / 3 / TABLE_WIDTH_MM
 
 /** A release as the releasing team sees it: it attacks toward x = 1 and stands at y = 1. */
@@ -55,7 +55,7 @@ export function getCrossingY(path: ReleasePath, x: number): number {
 
 export function getPassRoute(path: ReleasePath): PassRoute {
     const y = getCrossingY(path, OPPOSING_MIDFIELD_X)
-    return Math.min(y, 1 - y) <= WALL_MARGIN_Y ? 'wall' : 'lane'
+    return Math.min(y, 1 - y) * TABLE_WIDTH_MM <= WALL_MARGIN_MM ? 'wall' : 'lane'
 }
 
 /** A shot that is wide of a post belongs to the part at that post. */

@@ -15,7 +15,9 @@ export function getGoalClip(tMs: number, bounds: TimeRange): TimeRange {
 
 /** The first pending goal after `decidedGoal`, or else the first before it. `goals` is in time order. */
 export function findNextPendingGoal(goals: readonly Goal[], decidedGoal: Goal): Goal | undefined {
-    const pendingGoals = goals.filter(({ id, state }) => state === 'pending' && id !== decidedGoal.id)
+    const pendingGoals = goals.filter(
+        ({ id, state }) => state === 'pending' && id !== decidedGoal.id,
+    )
     return pendingGoals.find(goal => goal.tMs >= decidedGoal.tMs) ?? pendingGoals[0]
 }
 
@@ -26,6 +28,8 @@ export function findNearbyGoal(
 ): Goal | undefined {
     return goals.find(
         ({ id, state, tMs }) =>
-            id !== goal.id && state !== 'rejected' && Math.abs(tMs - goal.tMs) <= DUPLICATE_WINDOW_MS,
+            id !== goal.id &&
+            state !== 'rejected' &&
+            Math.abs(tMs - goal.tMs) <= DUPLICATE_WINDOW_MS,
     )
 }

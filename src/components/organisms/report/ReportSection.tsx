@@ -1,0 +1,108 @@
+import { useMemo, useState, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { ChipGroup } from '@/components/molecules/ChipGroup'
+import { Notice } from '@/components/molecules/Notice'
+import { summarizeTempo, TEMPO_SCOPES, type TempoScope } from '@/statistics'
+import { SPACING } from '@/theme'
+import { RemarksCard } from './cards/RemarksCard'
+import { CardStack } from './CardStack'
+import { PaneRow } from './PaneRow'
+import type { ReportFilters, ReportSubject, ReportSubjects } from './reportSubject'
+import { SECTIONS, type SectionKey } from './sections'
+import { TEMPO_SCOPE_TEXTS } from './tempoText'
+import { useHasPanes } from './useHasPanes'
+
+const SCOPE_OPTIONS = TEMPO_SCOPES.map(scope => ({
+    value: scope,
+    label: TEMPO_SCOPE_TEXTS[scope].label,
+}))
+
+export interface ReportSectionProps {
+    section: SectionKey
+    /** Keep its identity between renders: the findings are recomputed when it changes. */
+    subjects: ReportSubjects
+}
+
+interface CardSlot {
+    isPerSubject?: boolean
+    render: (shownSubjects: readonly ReportSubject[]) => JSX.Element
+}
+
+/** The Tempo section opens on a warning if there is one. */
+function getInitialScope(subjects: ReportSubjects): TempoScope {
+    const readableScope = TEMPO_SCOPES.find(scope =>
+        subjects.some(({ counts }) => summarizeTempo(counts, scope).state === 'readable'),
+    )
+    if (readableScope) {
+        return readableScope
+    }
+    return subjects.some(({ counts }) => counts.attack) ? 'attackShots' : 'all'
+}
+
+/** The cards of one section, without scrolling. With two panes, each team takes one. */
+export function ReportSection({ section, subjects }: ReportSectionProps): JSX.Element {
+    const { cards, listRemarks, requiredRod } = SECTIONS[section]
+    const hasTeamPanes = useHasPanes() && subjects.length > 1
+    const remarks = useMemo(() => listRemarks?.(subjects) ?? [], [listRemarks, subjects])
+    const [filters, setFilters] = useState<ReportFilters>(() => ({
+        subjectIndex: 0,
+        rod: 'midfield',
+        tempoScope: section === 'tempo' ? getInitialScope(subjects) : 'all',
+    }))
+
+    function changeFilters(change: Partial<ReportFilters>): void {
+        setFilters(current => ({ ...current, ...change }))
+    }
+
+    if (requiredRod && !subjects.some(({ counts }) => counts[requiredRod])) {
+        const message = `No tracked set was played on the ${requiredRod} rod.`
+        return <Notice icon="information-outline" tone="link" message={message} />
+    }
+
+    const slots: CardSlot[] = cards.map(({ Card, isPerSubject }) => ({
+        isPerSubject,
+        render: shownSubjects => (
+            <Card
+                subjects={shownSubjects}
+                allSubjects={subjects}
+                filters={filters}
+                onFiltersChange={changeFilters}
+            />
+        ),
+    }))
+    if (remarks.length > 0) {
+        slots.unshift({
+            render: shown => (
+                <RemarksCard remarks={remarks.filter(({ subject }) => shown.includes(subject))} />
+            ),
+        })
+    }
+    const renderForEach = ({ render }: CardSlot): JSX.Element[] =>
+        subjects.map(subject => render([subject]))
+
+    return (
+        <View style={styles.section}>
+            {section === 'tempo' && (
+                <ChipGroup
+                    label="Tempo of"
+                    options={SCOPE_OPTIONS}
+                    value={filters.tempoScope}
+                    onChange={tempoScope => changeFilters({ tempoScope })}
+                />
+            )}
+            {hasTeamPanes ? (
+                slots.map((slot, index) => <PaneRow key={index} panes={renderForEach(slot)} />)
+            ) : (
+                <CardStack
+                    cards={slots.flatMap(slot =>
+                        slot.isPerSubject ? renderForEach(slot) : slot.render(subjects),
+                    )}
+                />
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    section: { gap: SPACING.md },
+})

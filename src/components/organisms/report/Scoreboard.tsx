@@ -1,0 +1,71 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
+import { Row } from '@/components/atoms/Row'
+import { SPACING } from '@/theme'
+import type { ReportSubject } from './reportSubject'
+import { SubjectSwatch } from './SubjectSwatch'
+
+/** A team with its result: goals in a set, sets won in a match. */
+export interface ReportTeam extends ReportSubject {
+    /** The players. It may equal `label`, which is then not repeated. */
+    name: string
+    score: number
+}
+
+export type ReportTeams = readonly [ReportTeam, ReportTeam]
+
+export interface ScoreboardProps {
+    teams: ReportTeams
+}
+
+export function describeTeam({ name, label }: ReportTeam): string {
+    return name === label ? name : `${name} (${label})`
+}
+
+/** Both teams on either side of the score. */
+export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
+    const [left, right] = teams.map((team, index) => (
+        <View style={styles.team}>
+            <Row style={index === 1 && styles.mirrored}>
+                <SubjectSwatch subject={team} />
+                {team.label !== team.name && (
+                    <AppText variant="overline" tone="muted" numberOfLines={1}>
+                        {team.label}
+                    </AppText>
+                )}
+            </Row>
+            <AppText
+                variant="name"
+                align={index === 1 ? 'right' : 'left'}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+            >
+                {team.name}
+            </AppText>
+        </View>
+    ))
+    return (
+        <Row
+            accessible
+            role="group"
+            aria-label={`Score: ${teams.map(team => `${describeTeam(team)} ${team.score}`).join(', ')}`}
+            gap="md"
+        >
+            {left}
+            <AppText variant="figureLarge">
+                {teams[0].score}
+                <AppText variant="figureLarge" tone="muted">
+                    {'\u200a–\u200a'}
+                </AppText>
+                {teams[1].score}
+            </AppText>
+            {right}
+        </Row>
+    )
+}
+
+const styles = StyleSheet.create({
+    team: { flex: 1, gap: SPACING.xs / 2 },
+    mirrored: { flexDirection: 'row-reverse' },
+})

@@ -1,0 +1,41 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SPACING } from '@/theme'
+import { PaneHeaders } from './PaneHeaders'
+import { Scoreboard, type ReportTeams } from './Scoreboard'
+import { SectionTabs, type SectionTab } from './SectionTabs'
+import { useHasPanes } from './useHasPanes'
+
+export interface TeamReportProps {
+    teams: ReportTeams
+    tabs: readonly SectionTab[]
+}
+
+/** The body of a two-team report: the score, in one row or over each pane, and the tabs. */
+export function TeamReport({ teams, tabs }: TeamReportProps): JSX.Element {
+    const hasPanes = useHasPanes()
+    return (
+        <>
+            {!hasPanes && (
+                <View style={styles.margins}>
+                    <Scoreboard teams={teams} />
+                </View>
+            )}
+            <SectionTabs
+                tabs={tabs}
+                subheader={
+                    hasPanes && (
+                        <View style={[styles.margins, styles.paneHeaders]}>
+                            <PaneHeaders teams={teams} />
+                        </View>
+                    )
+                }
+            />
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    margins: { paddingHorizontal: SPACING.lg },
+    paneHeaders: { paddingTop: SPACING.xs },
+})

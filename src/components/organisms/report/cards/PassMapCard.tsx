@@ -1,0 +1,33 @@
+import type { JSX } from 'react'
+import { PassMap } from '@/components/charts/PassMap'
+import { summarizeMidfield } from '@/statistics'
+import { useTheme } from '@/theme'
+import { FigureTiles } from '../figures/FigureTiles'
+import { ROUTE_FIGURES } from '../figures/midfieldFigures'
+import { getMapColors, getSelectedSubject, type ReportCardProps } from '../reportSubject'
+import { formatRate } from '../reportText'
+import { MapLegend } from './MapLegend'
+import { ReportCard } from './ReportCard'
+import { SubjectChips } from './SubjectChips'
+
+export function PassMapCard(props: ReportCardProps): JSX.Element {
+    const theme = useTheme()
+    const subject = getSelectedSubject(props)
+    const { routes, marks } = summarizeMidfield(subject.counts)
+    return (
+        <ReportCard title="Pass map" accessory={<SubjectChips {...props} />}>
+            <PassMap
+                description={`Pass map of ${subject.label}: ${formatRate(routes.wall)} wall passes and ${formatRate(routes.lane)} lane passes arrived.`}
+                marks={marks}
+                colors={getMapColors(theme, subject, props.allSubjects)}
+            />
+            <MapLegend successLabel="Arrived" failureLabel="Failed" markCount={marks.length} />
+            <FigureTiles
+                tiles={ROUTE_FIGURES.map(figure => ({
+                    ...figure,
+                    value: figure.getValue(subject.counts),
+                }))}
+            />
+        </ReportCard>
+    )
+}

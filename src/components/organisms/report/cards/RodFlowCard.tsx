@@ -1,0 +1,47 @@
+import type { JSX } from 'react'
+import { SectionLabel } from '@/components/atoms/SectionLabel'
+import { ChipGroup } from '@/components/molecules/ChipGroup'
+import { ROD_LABELS } from '@/utils/labels'
+import { FigureList } from '../figures/FigureList'
+import {
+    createLossFigures,
+    createOriginFigures,
+    RODS_FROM_FRONT,
+} from '../figures/possessionFigures'
+import type { ReportCardProps } from '../reportSubject'
+import { ReportCard } from './ReportCard'
+
+const ROD_OPTIONS = RODS_FROM_FRONT.map(rod => ({ value: rod, label: ROD_LABELS[rod] }))
+
+/** How the chosen rod got its balls, and where it lost them to. */
+export function RodFlowCard({
+    subjects,
+    allSubjects,
+    filters,
+    onFiltersChange,
+}: ReportCardProps): JSX.Element {
+    return (
+        <ReportCard title="Won and lost">
+            <ChipGroup
+                label="Rod"
+                options={ROD_OPTIONS}
+                value={filters.rod}
+                onChange={rod => onFiltersChange({ rod })}
+            />
+            <SectionLabel>How the ball came</SectionLabel>
+            <FigureList
+                figures={createOriginFigures(filters.rod)}
+                subjects={subjects}
+                allSubjects={allSubjects}
+                emptyText="This rod never had the ball."
+            />
+            <SectionLabel>Where it was lost to</SectionLabel>
+            <FigureList
+                figures={createLossFigures(filters.rod)}
+                subjects={subjects}
+                allSubjects={allSubjects}
+                emptyText="This rod lost no ball."
+            />
+        </ReportCard>
+    )
+}

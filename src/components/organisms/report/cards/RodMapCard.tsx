@@ -1,0 +1,12 @@
+import type { JSX } from 'react'
+import type { ReportCardProps } from '../reportSubject'
+import { SubjectRodMap } from '../SubjectRodMap'
+import { ReportCard } from './ReportCard'
+
+export function RodMapCard({ subjects, allSubjects }: ReportCardProps): JSX.Element {
+    return (
+        <ReportCard title="Rod by rod" accessory="Balls played">
+            <SubjectRodMap subjects={subjects} allSubjects={allSubjects} />
+        </ReportCard>
+    )
+}

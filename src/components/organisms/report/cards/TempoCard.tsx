@@ -1,0 +1,61 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SectionLabel } from '@/components/atoms/SectionLabel'
+import { TempoHistogram } from '@/components/charts/TempoHistogram'
+import { getHistogramScale, summarizeTempo } from '@/statistics'
+import { createStyleHook, SPACING, useTheme } from '@/theme'
+import { FigureTiles } from '../figures/FigureTiles'
+import { createTempoTiles, createWaitTiles } from '../figures/tempoFigures'
+import { getSubjectColor, type ReportCardProps } from '../reportSubject'
+import { describeMiddleHalf, formatSampleCount, TEMPO_SCOPE_TEXTS } from '../tempoText'
+import { ReportCard } from './ReportCard'
+import { TempoStateNotice } from './TempoStateNotice'
+
+/** One subject's tempo in the chosen scope. Both teams' histograms share their time axis. */
+export function TempoCard({
+    subjects: [subject],
+    allSubjects,
+    filters: { tempoScope: scope },
+}: ReportCardProps): JSX.Element {
+    const theme = useTheme()
+    const styles = useStyles()
+    const tempos = allSubjects.map(({ counts }) => summarizeTempo(counts, scope))
+    const tempo = tempos[allSubjects.indexOf(subject)]
+    const { samplesMs, quartiles } = tempo
+    const longestMs = Math.max(...tempos.map(other => other.samplesMs.at(-1) ?? 0))
+    return (
+        <ReportCard
+            title={allSubjects.length > 1 ? subject.label : TEMPO_SCOPE_TEXTS[scope].habit}
+            subject={subject}
+            accessory={formatSampleCount(scope, samplesMs.length)}
+            style={tempo.state === 'readable' && styles.readable}
+        >
+            <FigureTiles tiles={createTempoTiles(subject.counts, scope, quartiles)} />
+            {quartiles && (
+                <TempoHistogram
+                    description={`Waits of ${subject.label}. ${describeMiddleHalf(scope, samplesMs.length, quartiles)}`}
+                    samplesMs={samplesMs}
+                    quartiles={quartiles}
+                    scale={getHistogramScale(longestMs)}
+                    color={getSubjectColor(theme, subject)}
+                />
+            )}
+            <TempoStateNotice scope={scope} tempo={tempo} />
+            {quartiles && scope !== 'all' && (
+                <View style={styles.waits}>
+                    <SectionLabel>
+                        {scope === 'attackShots' ? 'Scored, by wait' : 'Arrived, by wait'}
+                    </SectionLabel>
+                    <FigureTiles tiles={createWaitTiles(subject.counts, scope, quartiles)} />
+                </View>
+            )}
+        </ReportCard>
+    )
+}
+
+const useStyles = createStyleHook(({ colors }) =>
+    StyleSheet.create({
+        readable: { borderColor: colors.warning },
+        waits: { gap: SPACING.xs, marginTop: SPACING.sm },
+    }),
+)

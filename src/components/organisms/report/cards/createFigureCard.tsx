@@ -1,0 +1,25 @@
+import type { ComponentType, JSX } from 'react'
+import type { Figure } from '../figures/figure'
+import { FigureList } from '../figures/FigureList'
+import type { ReportCardProps } from '../reportSubject'
+import { ReportCard } from './ReportCard'
+
+/** Returns a card that is a title and a list of figures; `emptyText` is as in `FigureList`. */
+export function createFigureCard(
+    title: string,
+    figures: readonly Figure[],
+    emptyText?: string,
+): ComponentType<ReportCardProps> {
+    return function FigureCard({ subjects, allSubjects }: ReportCardProps): JSX.Element {
+        return (
+            <ReportCard title={title}>
+                <FigureList
+                    figures={figures}
+                    subjects={subjects}
+                    allSubjects={allSubjects}
+                    emptyText={emptyText}
+                />
+            </ReportCard>
+        )
+    }
+}

@@ -1,0 +1,48 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
+import { SPACING } from '@/theme'
+import { Explainable } from './Explainable'
+import { describeValue, type FigureLabel, type FigureValue } from './figure'
+
+export interface FigureTile extends FigureLabel {
+    value: Pick<FigureValue, 'text' | 'detail'>
+}
+
+export interface FigureTilesProps {
+    tiles: readonly FigureTile[]
+    align?: 'left' | 'center'
+}
+
+/** Large figures side by side, each over its label and its counts. */
+export function FigureTiles({ tiles, align = 'left' }: FigureTilesProps): JSX.Element {
+    return (
+        <View style={styles.tiles}>
+            {tiles.map(({ value, ...figure }) => (
+                <Explainable
+                    key={figure.label}
+                    figure={figure}
+                    spokenValue={describeValue(value)}
+                    style={styles.tile}
+                >
+                    <AppText variant="figure" align={align}>
+                        {value.text}
+                    </AppText>
+                    <AppText variant="caption" align={align} maxFontSizeMultiplier={1.3}>
+                        {figure.label}
+                    </AppText>
+                    {value.detail !== undefined && (
+                        <AppText variant="caption" tone="muted" align={align}>
+                            {value.detail}
+                        </AppText>
+                    )}
+                </Explainable>
+            ))}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    tiles: { flexDirection: 'row', gap: SPACING.sm },
+    tile: { flex: 1 },
+})

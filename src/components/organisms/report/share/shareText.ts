@@ -1,0 +1,35 @@
+import { getConversion, getPassSuccess, type Counts, type Rate } from '@/statistics'
+import { formatPercent, formatScore } from '@/utils/formatNumber'
+import { formatRate } from '../reportText'
+import { describeTeam, type ReportTeams } from '../Scoreboard'
+
+export interface ShareSummary {
+    /** What was played and when: "Club night · Set 2 · 11 Jan 2027". */
+    caption: string
+    teams: ReportTeams
+    /** A line under the score, such as a match's set scores. */
+    detail?: string
+}
+
+export function hasRodStatistics(teams: ReportTeams): boolean {
+    return teams.some(({ counts }) => counts.attack !== undefined)
+}
+
+function compareRates(teams: ReportTeams, getRate: (counts: Counts) => Rate): string {
+    return teams
+        .map(({ counts }) => getRate(counts))
+        .map(rate => `${formatPercent(rate.count, rate.total)} (${formatRate(rate)})`)
+        .join(' vs ')
+}
+
+export function createShareText({ caption, teams, detail }: ShareSummary): string {
+    const [left, right] = teams
+    const result = `${describeTeam(left)} ${formatScore(left.score, right.score)} ${describeTeam(right)}`
+    const figures = hasRodStatistics(teams)
+        ? [
+              `Conversion: ${compareRates(teams, getConversion)}`,
+              `Midfield passes: ${compareRates(teams, getPassSuccess)}`,
+          ]
+        : []
+    return [result, ...(detail ? [detail] : []), caption, ...figures].join('\n')
+}

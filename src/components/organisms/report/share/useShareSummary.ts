@@ -1,0 +1,50 @@
+import { useRef, useState, type RefObject } from 'react'
+import type { ViewInstance } from 'react-native'
+import { useMessage } from '@/hooks/useMessage'
+import { useServices } from '@/hooks/useServices'
+import { createShareText, type ShareSummary } from './shareText'
+
+export interface SummarySharing {
+    /** The card has to be mounted while this is true. */
+    isSharing: boolean
+    cardRef: RefObject<ViewInstance | null>
+    startSharing: () => void
+    /** Call it once the card has its layout. Further calls during a share do nothing. */
+    shareCard: () => Promise<void>
+}
+
+function waitForFrame(): Promise<void> {
+    return new Promise(resolve => requestAnimationFrame(() => resolve()))
+}
+
+export function useShareSummary(summary: ShareSummary): SummarySharing {
+    const { sharing } = useServices()
+    const showMessage = useMessage()
+    const cardRef = useRef<ViewInstance>(null)
+    const isCaptureStarted = useRef(false)
+    const [isSharing, setIsSharing] = useState(false)
+
+    async function shareCard(): Promise<void> {
+        if (isCaptureStarted.current) {
+            return
+        }
+        isCaptureStarted.current = true
+        try {
+            // Layout is reported before the native views are drawn.
+            await waitForFrame()
+            await sharing.openShareSheet({
+                title: summary.caption,
+                message: createShareText(summary),
+                filePaths: [await sharing.captureView(cardRef)],
+                mimeType: 'image/png',
+            })
+        } catch {
+            showMessage('The summary could not be shared. Check your free storage and try again.')
+        } finally {
+            isCaptureStarted.current = false
+            setIsSharing(false)
+        }
+    }
+
+    return { isSharing, cardRef, startSharing: () => setIsSharing(true), shareCard }
+}
