@@ -32,6 +32,7 @@ main {
         display: block;
         border: 0;
         transform-origin: top left;
+        clip-path: inset(0 round 34px);
     }
 }
 

@@ -1,0 +1,1 @@
+<!doctype html><link rel="icon" href="data:," /><title>Fivebar is not running</title>

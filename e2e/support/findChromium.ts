@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+/** Returns the system's browser, because Playwright's own Chromium may lack the H.264 decoder. */
+export function findChromium(): string {
+    const directories = (process.env.PATH ?? '').split(path.delimiter)
+    const executablePath =
+        process.env.CHROMIUM_PATH ??
+        EXECUTABLE_NAMES.flatMap(name =>
+            directories.map(directory => path.join(directory, name)),
+        ).find(existsSync)
+    if (!executablePath) {
+        throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`)
+    }
+    return executablePath
+}
