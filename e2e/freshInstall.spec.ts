@@ -1,6 +1,9 @@
 import { expect, test } from './support/test'
 
-test('acceptance 1: a fresh install shows the empty state and asks for no sign-in', async ({ app, page }) => {
+test('acceptance 1: a fresh install shows the empty state and asks for no sign-in', async ({
+    app,
+    page,
+}) => {
     await app.start()
 
     await page.getByRole('tab', { name: 'Sets' }).click()

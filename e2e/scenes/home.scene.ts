@@ -14,3 +14,9 @@ scene('home with a set in each status', async ({ app, capture }) => {
     await app.start()
     await capture('home-statuses')
 })
+
+scene('home with the sample season', async ({ app, capture }) => {
+    await app.loadSampleSeason()
+    await app.start()
+    await capture('home-season')
+})

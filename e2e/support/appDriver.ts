@@ -12,6 +12,7 @@ import {
 import { SCREEN_SIZES, type ScreenSizeName } from '../../dev/preview/screenSizes'
 import { DeviceStorage } from '../../dev/preview/server/deviceStorage'
 import { editDeviceData } from '../../dev/preview/server/editDeviceData'
+import { loadSampleSeason } from '../../dev/sampleSeason/loadSampleSeason'
 import { saveSampleSet, type SampleSetOptions } from './sampleSet'
 
 const APP_PAGE = '/app.html'
@@ -98,6 +99,10 @@ export class AppDriver {
                 ...records.map(record => prepareSaveRecord(context, record)),
             ])
         })
+    }
+
+    loadSampleSeason(): Promise<void> {
+        return this.editData(loadSampleSeason)
     }
 
     /** The app starts an `analyzing` set as an interrupted one: calibrated, ready to resume. */

@@ -5,11 +5,7 @@ import { prepareSaveRecord } from '@/services/data/sets/prepareSaveRecord'
 import type { GameSet, Goal, SetRecord, SetStatus } from '@/types'
 import { VIDEO_DIRECTORY } from '../../dev/preview/devicePaths'
 import type { DeviceStorage } from '../../dev/preview/server/deviceStorage'
-import {
-    createSampleTrack,
-    SAMPLE_CORNERS,
-    SAMPLE_DURATION_MS,
-} from '../../dev/sample/sampleTrack'
+import { createSampleTrack, SAMPLE_CORNERS, SAMPLE_DURATION_MS } from '../../dev/sample/sampleTrack'
 import { buildTeams, gameSetFactory, playerFactory, recordingFactory } from '../../test/factories'
 import { createSampleVariant } from './videos'
 import { createReadStream } from 'node:fs'

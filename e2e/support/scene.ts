@@ -17,7 +17,10 @@ const SETTLE_DELAY_MS = 400
 type Capture = (name: string, prepare?: () => Promise<unknown>) => Promise<void>
 
 /** Returns the `values` that the environment variable lists, or all of them if it is unset. */
-function selectValues<Value extends string>(variableName: string, values: readonly Value[]): Value[] {
+function selectValues<Value extends string>(
+    variableName: string,
+    values: readonly Value[],
+): Value[] {
     const names = process.env[variableName]?.split(',') ?? values
     const selectedValues = values.filter(value => names.includes(value))
     if (selectedValues.length !== names.length) {
@@ -26,7 +29,10 @@ function selectValues<Value extends string>(variableName: string, values: readon
     return selectedValues
 }
 
-async function captureVariants(page: Page, ...[name, prepare]: Parameters<Capture>): Promise<Buffer[]> {
+async function captureVariants(
+    page: Page,
+    ...[name, prepare]: Parameters<Capture>
+): Promise<Buffer[]> {
     const initialSize = page.viewportSize() ?? SCREEN_SIZES.phone
     const images: Buffer[] = []
     // Keeps a hover highlight, which a phone lacks, out of the images.

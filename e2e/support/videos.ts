@@ -9,7 +9,10 @@ export { SAMPLE_VIDEO_PATH }
 const VIDEO_CACHE_DIRECTORY = path.resolve('.preview/videos')
 
 /** Converts the looped sample with FFmpeg's `outputOptions`, and returns the cached file's path. */
-export function createSampleVariant(durationSeconds: number, outputOptions = ['-c', 'copy']): string {
+export function createSampleVariant(
+    durationSeconds: number,
+    outputOptions = ['-c', 'copy'],
+): string {
     const options = ['-t', String(durationSeconds), ...outputOptions]
     const name = createHash('sha1').update(options.join(' ')).digest('hex')
     const outputPath = path.join(VIDEO_CACHE_DIRECTORY, `${name}.mp4`)

@@ -1,5 +1,7 @@
 import type { Router } from 'express'
+import { loadSampleSeason } from '../../sampleSeason/loadSampleSeason'
 import { addProcedure, createDeviceRouter, getStorage } from './deviceRouter'
+import { editDeviceData } from './editDeviceData'
 
 export function createFileRoutes(): Router {
     const router = createDeviceRouter()
@@ -24,6 +26,7 @@ export function createFileRoutes(): Router {
     addProcedure(router, 'copySampleVideo', (storage, path: string) =>
         storage.copySampleVideo(path),
     )
+    addProcedure(router, 'loadSampleSeason', storage => editDeviceData(storage, loadSampleSeason))
     addProcedure(router, 'deleteAll', storage => storage.deleteAll())
 
     return router
