@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { JSX } from 'react'
+import { LicensesScreen } from '@/screens/settings/LicensesScreen'
+import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 import type { RootStackParamList } from './routes'
 import { TabNavigator } from './TabNavigator'
 
@@ -15,6 +17,8 @@ export function AppNavigator(): JSX.Element {
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Navigator>
     )
 }

@@ -30,6 +30,7 @@ export type RootStackParamList = {
     PlayerProfile: { playerId: string }
     HeadToHead: { playerId: string; opponentId: string }
     Settings: undefined
+    Licenses: undefined
 }
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
