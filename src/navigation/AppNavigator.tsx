@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { JSX } from 'react'
 import { LicensesScreen } from '@/screens/settings/LicensesScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
+import { EditSetScreen } from '@/screens/sets/EditSetScreen'
+import { NewSetScreen } from '@/screens/sets/NewSetScreen'
 import type { RootStackParamList } from './routes'
 import { TabNavigator } from './TabNavigator'
 
@@ -19,6 +21,8 @@ export function AppNavigator(): JSX.Element {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="NewSet" component={NewSetScreen} />
+            <Stack.Screen name="EditSet" component={EditSetScreen} />
         </Stack.Navigator>
     )
 }

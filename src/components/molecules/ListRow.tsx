@@ -14,6 +14,7 @@ export interface ListRowProps {
     isDestructive?: boolean
     /** Marks the current choice in a list of options. */
     isSelected?: boolean
+    isDisabled?: boolean
     onPress?: () => void
 }
 
@@ -26,6 +27,7 @@ export function ListRow({
     trailing,
     isDestructive = false,
     isSelected,
+    isDisabled = false,
     onPress,
 }: ListRowProps): JSX.Element {
     const content = (
@@ -48,7 +50,12 @@ export function ListRow({
     )
     if (!onPress) return <View style={styles.row}>{content}</View>
     return (
-        <Touchable aria-selected={isSelected} onPress={onPress} style={styles.row}>
+        <Touchable
+            aria-selected={isSelected}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={[styles.row, isDisabled && styles.disabled]}
+        >
             {content}
         </Touchable>
     )
@@ -62,5 +69,6 @@ const styles = StyleSheet.create({
         gap: SPACING.md,
         paddingVertical: SPACING.sm,
     },
+    disabled: { opacity: 0.5 },
     text: { flex: 1 },
 })

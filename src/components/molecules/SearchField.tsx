@@ -1,4 +1,4 @@
-import type { JSX } from 'react'
+import { useState, type JSX } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { Icon } from '@/components/atoms/Icon'
 import { IconButton } from '@/components/atoms/IconButton'
@@ -7,18 +7,27 @@ import { createStyleHook, FONTS, RADIUS, SPACING, TOUCH_TARGET, useTheme } from 
 
 export interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'autoFocus'> {
     label: string
-    value: string
     onChangeText: (text: string) => void
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): JSX.Element {
+/** Holds its own text, so that typing never waits for the list that it filters. */
+export function SearchField({ label, onChangeText, ...inputProps }: SearchFieldProps): JSX.Element {
     const styles = useStyles()
     const { colors, isDark } = useTheme()
+    const [text, setText] = useState('')
+
+    function changeText(newText: string): void {
+        setText(newText)
+        onChangeText(newText)
+    }
+
     return (
         <Row style={styles.field}>
             <Icon name="magnify" size={22} />
             <TextInput
                 aria-label={label}
+                value={text}
+                onChangeText={changeText}
                 placeholder={label}
                 placeholderTextColor={colors.muted}
                 selectionColor={colors.accent}
@@ -29,12 +38,8 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): JSX.Ele
                 style={styles.input}
                 {...inputProps}
             />
-            {inputProps.value !== '' && (
-                <IconButton
-                    icon="close-circle"
-                    label="Clear"
-                    onPress={() => inputProps.onChangeText('')}
-                />
+            {text !== '' && (
+                <IconButton icon="close-circle" label="Clear" onPress={() => changeText('')} />
             )}
         </Row>
     )

@@ -1,0 +1,77 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useEffect, useState, type JSX } from 'react'
+import { Button } from '@/components/atoms/Button'
+import { BottomBar } from '@/components/molecules/BottomBar'
+import { DateField } from '@/components/molecules/DateField'
+import { DiscardDialog } from '@/components/molecules/DiscardDialog'
+import { Notice } from '@/components/molecules/Notice'
+import { Panes } from '@/components/molecules/Panes'
+import { ScrollContent } from '@/components/molecules/ScrollContent'
+import { useAction } from '@/hooks/useAction'
+import { useLayout } from '@/hooks/useLayout'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useSetupForm } from '@/hooks/useSetupForm'
+import { useUpdateSetMutation } from '@/store'
+import type { SetRecord, SetSetup } from '@/types'
+import { listLineupMoments } from '@/utils/lineupMoments'
+import { extractSetup } from '@/utils/setupEditing'
+import { FormatField } from './FormatField'
+import { LineupChangesField } from './LineupChangesField'
+import { MatchField } from './MatchField'
+import { TeamsField } from './TeamsField'
+
+export interface EditSetFormProps {
+    record: SetRecord
+}
+
+export function EditSetForm({ record }: EditSetFormProps): JSX.Element {
+    const { set } = record
+    const navigation = useNavigation()
+    const { isUnfolded } = useLayout()
+    const form = useSetupForm(extractSetup(set))
+    const [recordedAt, setRecordedAt] = useState(set.recordedAt)
+    const [updateSet, { isSuccess: isSaved }] = useUpdateSetMutation()
+    const guard = useLeaveGuard(!isSaved && (form.isDirty || recordedAt !== set.recordedAt))
+    const save = useAction((setup: SetSetup) =>
+        updateSet({ setId: set.id, ...setup, recordedAt }).unwrap(),
+    )
+    // Leaves in an effect, which runs after the guard has been turned off.
+    useEffect(() => {
+        if (isSaved) navigation.dispatch(StackActions.pop())
+    }, [isSaved, navigation])
+
+    const fieldProps = { setup: form.setup, onChange: form.changeSetup }
+    return (
+        <>
+            <ScrollContent isFullWidth={isUnfolded}>
+                <Panes
+                    first={
+                        <>
+                            <MatchField {...fieldProps} />
+                            <DateField label="Date" value={recordedAt} onChange={setRecordedAt} />
+                            <FormatField {...fieldProps} />
+                        </>
+                    }
+                    second={
+                        <>
+                            <TeamsField {...fieldProps} showsErrors={form.showsErrors} />
+                            <Notice
+                                icon="swap-horizontal"
+                                tone="link"
+                                message="Teams the wrong way round? Swap sides gives each team the other’s goals and statistics."
+                            />
+                            <LineupChangesField
+                                {...fieldProps}
+                                moments={listLineupMoments(record)}
+                            />
+                        </>
+                    }
+                />
+            </ScrollContent>
+            <BottomBar>
+                <Button label="Save" onPress={() => form.submit(save.run)} />
+            </BottomBar>
+            <DiscardDialog guard={guard} message="The set stays as it was." />
+        </>
+    )
+}
