@@ -1,7 +1,8 @@
-import type { Goal, Possession, TimeRange, TrackingCoverage } from '@/types'
+import type { TimeRange, TrackingCoverage } from '@/types'
 import { findBreaks } from './breaks'
-import { computeCoverage } from './coverage'
-import { findEvents } from './events'
+import { measureCoverage } from './coverage'
+import { findEvents, type TrackEvents } from './events'
+import { removeStaticSpots } from './staticSpots'
 import type { Track } from './track'
 
 /** Raise it when the same track would give other events. Each set stores it. */
@@ -14,22 +15,21 @@ export interface AnalysisOptions {
     createId: () => string
 }
 
-export interface TrackAnalysis {
+export interface TrackAnalysis extends TrackEvents {
     /** A failed analysis still holds whatever events were found. */
     status: 'analyzed' | 'failed'
-    possessions: Possession[]
-    /** Pending candidates in time order. */
-    goals: Goal[]
     breaks: TimeRange[]
     coverage: TrackingCoverage
 }
 
-export function analyzeTrack(track: Track, { createId }: AnalysisOptions): TrackAnalysis {
-    const coverage = computeCoverage(track, { startMs: -Infinity, endMs: Infinity })
+export function analyzeTrack(rawTrack: Track, { createId }: AnalysisOptions): TrackAnalysis {
+    const track = removeStaticSpots(rawTrack)
+    const breaks = findBreaks(track)
+    const coverage = measureCoverage(track, breaks)
     return {
         status: coverage.overall >= MIN_COVERAGE ? 'analyzed' : 'failed',
-        ...findEvents(track, createId),
-        breaks: findBreaks(track),
+        ...findEvents(track, breaks, createId),
+        breaks,
         coverage,
     }
 }

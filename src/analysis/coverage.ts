@@ -1,37 +1,71 @@
+import { sum } from 'd3-array'
 import { TABLE_RODS, type TimeRange, type TrackingCoverage } from '@/types'
-import { findBreaks } from './breaks'
+import { findBreaks, trimToActivity } from './breaks'
 import { getZoneIndex, ZONE_COUNT } from './geometry/zones'
+import { removeStaticSpots } from './staticSpots'
+import { MIN_ABSENCE_MS } from './stoppages'
 import type { Track } from './track'
 
-/** Returns the share of frames with a seen ball in `range`, without the breaks. */
-export function computeCoverage(fullTrack: Track, range: TimeRange): TrackingCoverage {
-    const track = fullTrack.slice(range)
-    const frameCounts = new Array<number>(ZONE_COUNT).fill(0)
-    const seenCounts = new Array<number>(ZONE_COUNT).fill(0)
-    let playFrameCount = 0
-    let startIndex = 0
-    for (const { startMs, endMs } of [...findBreaks(track), { startMs: Infinity, endMs: 0 }]) {
-        const endIndex = track.findFrameIndex(startMs)
-        for (let index = startIndex; index < endIndex; index++) {
-            playFrameCount++
-            if (track.hasBall(index)) {
-                const zoneIndex = getZoneIndex(track.getX(index))
-                frameCounts[zoneIndex]++
-                seenCounts[zoneIndex] += Number(track.isBallSeen(index))
+/** Frame counts by zone index. */
+interface ZoneCounts {
+    seen: number[]
+    hidden: number[]
+}
+
+/** A gap counts for the zone before it, unless it is long and ends elsewhere, like a dead ball. */
+function addZoneCounts(counts: ZoneCounts, track: Track): void {
+    let lastSeenIndex = -1
+    let lastZoneIndex = 0
+    for (let index = 0; index < track.frameCount; index++) {
+        if (!track.isBallSeen(index)) {
+            continue
+        }
+        const zoneIndex = getZoneIndex(track.getX(index))
+        const hiddenCount = index - lastSeenIndex - 1
+        if (hiddenCount > 0 && lastSeenIndex >= 0) {
+            const gapMs = track.getTimeMs(index) - track.getTimeMs(lastSeenIndex)
+            if (zoneIndex === lastZoneIndex || gapMs < MIN_ABSENCE_MS) {
+                counts.hidden[lastZoneIndex] += hiddenCount
             }
         }
-        startIndex = track.findFrameIndex(endMs)
+        counts.seen[zoneIndex]++
+        lastSeenIndex = index
+        lastZoneIndex = zoneIndex
     }
+}
+
+/** `track` has no static spots, and `breaks` are its breaks. */
+export function measureCoverage(track: Track, breaks: readonly TimeRange[]): TrackingCoverage {
+    const counts = {
+        seen: new Array<number>(ZONE_COUNT).fill(0),
+        hidden: new Array<number>(ZONE_COUNT).fill(0),
+    }
+    const activeTrack = trimToActivity(track)
+    let playFrameCount = 0
+    for (let index = 0; index <= breaks.length; index++) {
+        const playTrack = activeTrack.slice({
+            startMs: breaks[index - 1]?.endMs ?? -Infinity,
+            endMs: breaks[index]?.startMs ?? Infinity,
+        })
+        playFrameCount += playTrack.frameCount
+        addZoneCounts(counts, playTrack)
+    }
+    // A rod that never had the ball missed nothing.
     const rods = {
         A: { goalie: 1, defense: 1, midfield: 1, attack: 1 },
         B: { goalie: 1, defense: 1, midfield: 1, attack: 1 },
     }
-    let seenCount = 0
     TABLE_RODS.forEach(({ side, rod }, zoneIndex) => {
-        seenCount += seenCounts[zoneIndex]
-        if (frameCounts[zoneIndex] > 0) {
-            rods[side][rod] = seenCounts[zoneIndex] / frameCounts[zoneIndex]
+        const seenCount = counts.seen[zoneIndex]
+        if (seenCount > 0) {
+            rods[side][rod] = seenCount / (seenCount + counts.hidden[zoneIndex])
         }
     })
-    return { overall: playFrameCount > 0 ? seenCount / playFrameCount : 0, rods }
+    return { overall: playFrameCount > 0 ? sum(counts.seen) / playFrameCount : 0, rods }
+}
+
+/** Returns the share of the frames in play within `range` in which the ball was seen. */
+export function computeCoverage(track: Track, range: TimeRange): TrackingCoverage {
+    const rangeTrack = removeStaticSpots(track.slice(range))
+    return measureCoverage(rangeTrack, findBreaks(rangeTrack))
 }

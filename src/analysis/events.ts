@@ -1,70 +1,82 @@
-import { TABLE_RODS, type Goal, type Possession } from '@/types'
-import { getZoneIndex } from './geometry/zones'
-import type { Track } from './track'
+import type { Goal, Possession, TimeRange } from '@/types'
+import { completeScoringTouch, findScoringTouch } from './goals/attribution'
+import { findGoalCandidate, type GoalCandidate } from './goals/candidate'
+import { createBallPath, type BallPath } from './path/ballPath'
+import { createPossession } from './possessions/createPossession'
+import { findTouches } from './possessions/touches'
+import { findStoppages, type Stoppage } from './stoppages'
+import type { IndexRange, Track } from './track'
 
-const MIN_POSSESSION_MS = 500
-const MIN_ABSENCE_MS = 1500
-const GOAL_AREA_DEPTH = 0.12
+export interface TrackEvents {
+    possessions: Possession[]
+    /** Pending candidates in time order. */
+    goals: Goal[]
+}
 
-/** A possession is a stay in one zone; a goal is a ball that disappears near an end line. */
+/** The samples from a serve to a dead ball. */
+interface Rally extends IndexRange {
+    goal: GoalCandidate | null
+}
+
+function splitIntoRallies(path: BallPath, stoppages: readonly Stoppage[]): Rally[] {
+    const rallies: Rally[] = []
+    let firstIndex = 0
+    for (const stoppage of stoppages) {
+        const goal = findGoalCandidate(path, stoppage)
+        if (goal || stoppage.isBallMoved || !stoppage.restartMm) {
+            const { lastIndex } = stoppage.segment
+            rallies.push({ firstIndex, lastIndex, goal })
+            firstIndex = lastIndex + 1
+        }
+    }
+    return rallies
+}
+
+function createGoal(id: string, candidate: GoalCandidate, source: Possession | null): Goal {
+    return {
+        id,
+        tMs: Math.round(candidate.tMs),
+        team: candidate.team,
+        type: candidate.type,
+        source: 'detected',
+        state: 'pending',
+        isOwnGoal: source !== null && source.team !== candidate.team,
+        confidence: Math.round(candidate.confidence * 100) / 100,
+        possessionId: source?.id ?? null,
+    }
+}
+
 export function findEvents(
     track: Track,
+    breaks: readonly TimeRange[],
     createId: () => string,
-): { possessions: Possession[]; goals: Goal[] } {
+): TrackEvents {
+    const path = createBallPath(track)
     const possessions: Possession[] = []
     const goals: Goal[] = []
-    const indexes = Array.from({ length: track.frameCount }, (_, index) => index).filter(index =>
-        track.hasBall(index),
-    )
-    let startIndex = indexes[0]
-    let isRestart = true
-    indexes.forEach((index, ordinal) => {
-        const nextIndex = indexes[ordinal + 1] ?? track.frameCount - 1
-        const endMs = Math.round(track.getTimeMs(index))
-        const isAbsent = track.getTimeMs(nextIndex) - endMs >= MIN_ABSENCE_MS
-        const position = { x: track.getX(index), y: track.getY(index) }
-        const zoneIndex = getZoneIndex(position.x)
-        if (!isAbsent && getZoneIndex(track.getX(nextIndex)) === zoneIndex) {
-            return
+    for (const rally of splitIntoRallies(path, findStoppages(track, path))) {
+        const { goal } = rally
+        const touches = findTouches(path, rally)
+        const scoringTouch = goal && findScoringTouch(touches, goal)
+        let scoringPossession: Possession | null = null
+        let isRestart = true
+        for (const touch of touches) {
+            const context = { isRestart, breaks }
+            if (goal && touch === scoringTouch) {
+                scoringPossession = createPossession(path, completeScoringTouch(touch, goal), {
+                    ...context,
+                    id: createId(),
+                })
+                possessions.push(scoringPossession)
+                isRestart = false
+            } else if (touch.kind !== 'deflection') {
+                possessions.push(createPossession(path, touch, { ...context, id: createId() }))
+                isRestart = false
+            }
         }
-        const startMs = Math.round(track.getTimeMs(startIndex))
-        if (endMs - startMs >= MIN_POSSESSION_MS) {
-            const { side, rod } = TABLE_RODS[zoneIndex]
-            possessions.push({
-                id: createId(),
-                team: side,
-                rod,
-                startMs,
-                endMs,
-                releaseType: rod === 'attack' ? 'shot' : rod === 'midfield' ? 'pass' : 'clearance',
-                isRestart,
-                tempoStartMs: startMs,
-                lastStationaryAtMs: null,
-                startPosition: { x: track.getX(startIndex), y: track.getY(startIndex) },
-                releasePosition: position,
-                releaseVelocityMps: { x: 0, y: 0 },
-                endPosition: { x: track.getX(nextIndex), y: track.getY(nextIndex) },
-                trackedFraction: 1,
-            })
-            isRestart = false
+        if (goal) {
+            goals.push(createGoal(createId(), goal, scoringPossession))
         }
-        if (isAbsent && Math.min(position.x, 1 - position.x) < GOAL_AREA_DEPTH) {
-            const team = position.x > 0.5 ? 'A' : 'B'
-            const possession = possessions.at(-1)
-            goals.push({
-                id: createId(),
-                tMs: endMs,
-                team,
-                type: 'normal',
-                source: 'detected',
-                state: 'pending',
-                isOwnGoal: possession !== undefined && possession.team !== team,
-                confidence: 0.5,
-                possessionId: possession?.id ?? null,
-            })
-        }
-        isRestart ||= isAbsent
-        startIndex = nextIndex
-    })
+    }
     return { possessions, goals }
 }

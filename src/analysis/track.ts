@@ -29,6 +29,12 @@ export interface TrackFrame {
     tableActivity: number
 }
 
+/** Both ends are included. */
+export interface IndexRange {
+    firstIndex: number
+    lastIndex: number
+}
+
 /** A read-only view over the tracker's result: one record a decoded frame, in time order. */
 export class Track {
     readonly frameCount: number
@@ -132,13 +138,28 @@ export class Track {
         return lowIndex
     }
 
+    /** Returns a copy that has no ball in `ranges`. */
+    removeBall(ranges: readonly IndexRange[]): Track {
+        const values = this.values.slice()
+        for (const { firstIndex, lastIndex } of ranges) {
+            for (let index = firstIndex; index <= lastIndex; index++) {
+                values[index * FIELD_COUNT + FIELD_OFFSETS.confidence] = 0
+            }
+        }
+        return new Track(values)
+    }
+
     /** Returns the frames from `startMs` up to, but not including, `endMs`, without a copy. */
     slice({ startMs, endMs }: TimeRange): Track {
+        return this.sliceFrames({
+            firstIndex: this.findFrameIndex(startMs),
+            lastIndex: this.findFrameIndex(endMs) - 1,
+        })
+    }
+
+    sliceFrames({ firstIndex, lastIndex }: IndexRange): Track {
         return new Track(
-            this.values.subarray(
-                this.findFrameIndex(startMs) * FIELD_COUNT,
-                this.findFrameIndex(endMs) * FIELD_COUNT,
-            ),
+            this.values.subarray(firstIndex * FIELD_COUNT, (lastIndex + 1) * FIELD_COUNT),
         )
     }
 }

@@ -1,0 +1,60 @@
+import type { Point } from '@/types'
+import type { IndexRange } from '../track'
+import { computeElapsedMs, type BallPath, type Sign } from './ballPath'
+import { measureLocalVelocity } from './motion'
+
+/** A wall or a figure returns the ball at about half its speed, or less. */
+export const MAX_RESTITUTION = 0.5
+const VELOCITY_DISTANCE_MM = 40
+const VELOCITY_WINDOW_MS = 60
+
+export interface Rebound {
+    tMs: number
+    positionMm: Point
+    incomingSpeedMps: number
+    outgoingSpeedMps: number
+}
+
+/** Intersects the incoming and outgoing flights, assuming a turn between `index` and the next. */
+function intersectFlights(
+    path: BallPath,
+    range: IndexRange,
+    index: number,
+    direction: Sign,
+): Rebound {
+    const [incoming, outgoing] = [
+        { fromIndex: index, toIndex: range.firstIndex },
+        { fromIndex: index + 1, toIndex: range.lastIndex },
+    ].map(scan => measureLocalVelocity(path, scan, VELOCITY_DISTANCE_MM, VELOCITY_WINDOW_MS))
+    const outgoingSpeedMps = Math.max(0, -outgoing.x * direction)
+    const incomingSpeedMps = Math.max(incoming.x * direction, outgoingSpeedMps / MAX_RESTITUTION)
+    const gapMs = computeElapsedMs(path, index, index + 1)
+    const advanceMm = (path.xMm[index + 1] - path.xMm[index]) * direction
+    const speedSumMps = incomingSpeedMps + outgoingSpeedMps
+    const returnMs = speedSumMps > 0 ? (incomingSpeedMps * gapMs - advanceMm) / speedSumMps : 0
+    const clampedReturnMs = Math.min(gapMs, Math.max(0, returnMs))
+    return {
+        tMs: path.timesMs[index + 1] - clampedReturnMs,
+        positionMm: {
+            x: path.xMm[index + 1] + outgoingSpeedMps * clampedReturnMs * direction,
+            y: path.yMm[index + 1] - outgoing.y * clampedReturnMs,
+        },
+        incomingSpeedMps,
+        outgoingSpeedMps,
+    }
+}
+
+/**
+ * Estimates where a ball that travels in `direction` turned. `extremeIndex` is its farthest sample,
+ * strictly inside `range`; the turn lies before or after it, up to a frame's travel farther.
+ */
+export function estimateRebound(
+    path: BallPath,
+    range: IndexRange,
+    extremeIndex: number,
+    direction: Sign,
+): Rebound {
+    const before = intersectFlights(path, range, extremeIndex - 1, direction)
+    const after = intersectFlights(path, range, extremeIndex, direction)
+    return (after.positionMm.x - before.positionMm.x) * direction > 0 ? after : before
+}

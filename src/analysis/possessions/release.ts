@@ -1,0 +1,76 @@
+import { TABLE_LENGTH_MM, type Point, type ReleaseType, type TableRod } from '@/types'
+import { ATTACK_DIRECTIONS, computeMissMm, projectToGoalLine } from '../geometry/goalMouth'
+import { getRodAt } from '../geometry/zones'
+import { getPositionMm, getSign, type BallPath } from '../path/ballPath'
+import { findStallIndex, measureFlightVelocity, type FlightVelocity } from '../path/motion'
+import { estimateRebound } from '../path/rebound'
+import type { IndexRange } from '../track'
+
+/** Below this speed along the table the ball only rolls away. */
+const MIN_STRIKE_SPEED_MPS = 1.3
+/** The same limit for a flight so short that its measured speed is a lower bound. */
+const MIN_INEXACT_STRIKE_SPEED_MPS = 0.6
+export const MIN_SHOT_SPEED_MPS = 4.8
+/** How far outside a post a fast ball is still aimed at the goal. */
+const MAX_SHOT_MISS_MM = 120
+
+export interface Flight {
+    startMm: Point
+    velocityMps: FlightVelocity
+    /** Where the ball was first stopped or turned, or last seen. */
+    endMm: Point
+}
+
+/** Measures the flight of a ball that rests at `releaseIndex` and is then released. */
+export function measureFlight(path: BallPath, rally: IndexRange, releaseIndex: number): Flight {
+    const { lastIndex } = rally
+    const startMm = getPositionMm(path, releaseIndex)
+    const velocityMps = measureFlightVelocity(path, { fromIndex: releaseIndex, toIndex: lastIndex })
+    const endIndex =
+        velocityMps.x === 0
+            ? null
+            : findStallIndex(
+                  path,
+                  { fromIndex: releaseIndex + 1, toIndex: lastIndex },
+                  { x: velocityMps.x, y: 0 },
+              )
+    if (endIndex === null) {
+        return { startMm, velocityMps, endMm: getPositionMm(path, lastIndex) }
+    }
+    const rebound = estimateRebound(path, rally, endIndex, getSign(velocityMps.x))
+    const scale = velocityMps.isExact
+        ? 1
+        : Math.max(1, rebound.incomingSpeedMps / Math.abs(velocityMps.x))
+    return {
+        startMm,
+        velocityMps: { ...velocityMps, x: velocityMps.x * scale, y: velocityMps.y * scale },
+        endMm: rebound.positionMm,
+    }
+}
+
+/** Whether the flight is fast and aimed at the goal at which `side` scores. */
+export function isClearShot({ startMm, velocityMps }: Flight, { side }: TableRod): boolean {
+    return (
+        velocityMps.x * ATTACK_DIRECTIONS[side] >= MIN_SHOT_SPEED_MPS &&
+        computeMissMm(projectToGoalLine(startMm, velocityMps, side).y) <= MAX_SHOT_MISS_MM
+    )
+}
+
+export function classifyRelease(flight: Flight, tableRod: TableRod): ReleaseType {
+    const { velocityMps, endMm } = flight
+    const { side, rod } = tableRod
+    const minSpeedMps = velocityMps.isExact ? MIN_STRIKE_SPEED_MPS : MIN_INEXACT_STRIKE_SPEED_MPS
+    if (Math.abs(velocityMps.x) < minSpeedMps) {
+        return 'controlLoss'
+    }
+    if (getSign(velocityMps.x) !== ATTACK_DIRECTIONS[side]) {
+        return 'pass'
+    }
+    // The attack rod has no teammate ahead, and its blocked shots are too short to show their speed.
+    if (rod === 'attack' || isClearShot(flight, tableRod)) {
+        return 'shot'
+    }
+    const endRod = getRodAt(endMm.x / TABLE_LENGTH_MM)
+    const isPassToDefense = rod === 'goalie' && endRod.side === side && endRod.rod === 'defense'
+    return rod === 'midfield' || isPassToDefense ? 'pass' : 'clearance'
+}
