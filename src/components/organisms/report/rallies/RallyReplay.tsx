@@ -1,0 +1,58 @@
+import { useMemo, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
+import { LinkButton } from '@/components/atoms/LinkButton'
+import { Row } from '@/components/atoms/Row'
+import { SectionLabel } from '@/components/atoms/SectionLabel'
+import { ReplayDrawing } from '@/components/charts/ReplayDrawing'
+import { createReplayKeyframes } from '@/statistics'
+import { SPACING } from '@/theme'
+import type { SetReportData } from '../set/setReportData'
+import { PossessionLine } from './PossessionLine'
+import type { RallyItem } from './rallyText'
+import { useReplay } from './useReplay'
+
+export interface RallyReplayProps {
+    report: SetReportData
+    /** Its rally has at least one possession. */
+    item: RallyItem
+}
+
+/** The end of a rally on the table drawing, and every ball of it as a list. */
+export function RallyReplay({ report, item }: RallyReplayProps): JSX.Element {
+    const { rally, title, subtitle } = item
+    const { teams } = report.set
+    const keyframes = useMemo(() => createReplayKeyframes(rally), [rally])
+    const { elapsedMs, possessionIndex, play } = useReplay(keyframes)
+    return (
+        <View style={styles.replay}>
+            <ReplayDrawing
+                description={`Replay of the ball’s path. ${title}. ${subtitle}.`}
+                keyframes={keyframes}
+                elapsedMs={elapsedMs}
+                colors={{ A: teams.A.color, B: teams.B.color }}
+            />
+            <Row isSpread>
+                <AppText variant="caption" tone="muted" style={styles.subtitle}>
+                    {subtitle}
+                </AppText>
+                <LinkButton label="Play again" icon="replay" onPress={play} />
+            </Row>
+            <SectionLabel>Ball by ball</SectionLabel>
+            {rally.possessions.map(({ id }, index) => (
+                <PossessionLine
+                    key={id}
+                    report={report}
+                    rally={rally}
+                    index={index}
+                    isActive={index === possessionIndex}
+                />
+            ))}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    replay: { gap: SPACING.xs },
+    subtitle: { flex: 1 },
+})

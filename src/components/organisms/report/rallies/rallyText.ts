@@ -1,0 +1,90 @@
+import { findIntervalIndex, getIntervalLineup, isBackRod } from '@/statistics'
+import type { DerivedPossession, Rally } from '@/statistics'
+import type { BySide, ReleaseType } from '@/types'
+import { formatCount } from '@/utils/formatNumber'
+import { formatVideoTime } from '@/utils/formatTime'
+import { getTeamLabel, type SetReportData } from '../set/setReportData'
+
+export interface RallyItem {
+    rally: Rally
+    /** The score after the rally. */
+    score: BySide<number>
+    title: string
+    subtitle: string
+}
+
+const RELEASE_LABELS: Record<ReleaseType, string> = {
+    shot: 'Shot',
+    pass: 'Pass',
+    clearance: 'Clearance',
+    controlLoss: 'Rolled',
+}
+
+export function getHolderName(report: SetReportData, possession: DerivedPossession): string {
+    const { intervals } = report.statistics
+    const interval = intervals[findIntervalIndex(intervals, possession.startMs)]
+    const lineup = getIntervalLineup(report.set, interval, possession.team)
+    return report.playerNames.getPlayerName(
+        isBackRod(possession.rod) ? lineup.defensePlayerId : lineup.attackPlayerId,
+    )
+}
+
+/** What became of `rally.possessions[index]`: "Pass to own attack", "Shot, goal". */
+export function describeRelease({ possessions, goal }: Rally, index: number): string {
+    const possession = possessions[index]
+    const release = RELEASE_LABELS[possession.releaseType]
+    if (goal?.possession === possession) {
+        return goal.isOwnGoal ? 'Own goal' : 'Shot, goal'
+    }
+    if (possession.targetRod === null) {
+        return goal ? `${release}, then the goal` : `${release}, play stopped`
+    }
+    const owner = possessions[index + 1].team === possession.team ? 'own' : 'their'
+    const target = `${owner} ${possession.targetRod}`
+    return possession.releaseType === 'shot'
+        ? `Shot missed, to ${target}`
+        : `${release} to ${target}`
+}
+
+function describeResult(report: SetReportData, { goal }: Rally): string {
+    if (!goal) {
+        return 'No goal'
+    }
+    const team = getTeamLabel(report.set, goal.team)
+    if (goal.isOwnGoal) {
+        return `Own goal, for ${team}`
+    }
+    return goal.possession
+        ? `${getHolderName(report, goal.possession)} scored for ${team}`
+        : `Goal for ${team}`
+}
+
+function describeCircumstances(report: SetReportData, rally: Rally): string {
+    const { goal, possessions, endMs } = rally
+    const parts = [formatVideoTime(endMs - report.set.startMs)]
+    if (goal?.possession && !goal.isOwnGoal) {
+        parts.push(`From the ${goal.possession.rod}`)
+    }
+    if (goal?.type === 'inOut') {
+        parts.push('In-and-out')
+    }
+    if (possessions.length > 0) {
+        parts.push(formatCount(possessions.length, 'ball'))
+    }
+    return parts.join(' · ')
+}
+
+export function listRallyItems(report: SetReportData): RallyItem[] {
+    const score = { A: 0, B: 0 }
+    return report.statistics.rallies.map(rally => {
+        if (rally.goal) {
+            score[rally.goal.team] += 1
+        }
+        return {
+            rally,
+            score: { ...score },
+            title: describeResult(report, rally),
+            subtitle: describeCircumstances(report, rally),
+        }
+    })
+}

@@ -1,0 +1,35 @@
+import { useMemo, type JSX } from 'react'
+import { ScreenHeader } from '@/components/molecules/ScreenHeader'
+import { usePlayerNames } from '@/hooks/usePlayerNames'
+import type { SetDetail } from '@/services/data/sets/loadSetDetail'
+import { formatDate } from '@/utils/formatTime'
+import { FORMAT_LABELS } from '@/utils/labels'
+import { ShareButton } from '../share/ShareButton'
+import { TeamReport } from '../TeamReport'
+import { createSetTabs } from './createSetTabs'
+import { createSetReportData } from './setReportData'
+import { SetReportMenu } from './SetReportMenu'
+
+export interface SetReportProps {
+    detail: SetDetail
+}
+
+export function SetReport({ detail }: SetReportProps): JSX.Element {
+    const playerNames = usePlayerNames()
+    const report = useMemo(() => createSetReportData(detail, playerNames), [detail, playerNames])
+    const tabs = useMemo(() => createSetTabs(report), [report])
+    const { set, matchName, setNumber } = detail
+    const occasion =
+        matchName === null ? FORMAT_LABELS[set.format] : `${matchName} · Set ${setNumber}`
+    const caption = `${occasion} · ${formatDate(set.recordedAt)}`
+    const title = matchName === null ? caption : occasion
+    return (
+        <>
+            <ScreenHeader title={title}>
+                <ShareButton summary={{ caption, teams: report.teams }} />
+                <SetReportMenu title={caption} report={report} />
+            </ScreenHeader>
+            <TeamReport teams={report.teams} tabs={tabs} />
+        </>
+    )
+}
