@@ -4,6 +4,7 @@ import { LicensesScreen } from '@/screens/settings/LicensesScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 import { EditSetScreen } from '@/screens/sets/EditSetScreen'
 import { NewSetScreen } from '@/screens/sets/NewSetScreen'
+import { SetReportScreen } from '@/screens/sets/SetReportScreen'
 import type { RootStackParamList } from './routes'
 import { TabNavigator } from './TabNavigator'
 
@@ -23,6 +24,7 @@ export function AppNavigator(): JSX.Element {
             <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="NewSet" component={NewSetScreen} />
             <Stack.Screen name="EditSet" component={EditSetScreen} />
+            <Stack.Screen name="SetReport" component={SetReportScreen} />
         </Stack.Navigator>
     )
 }
