@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { analyzeTrack, Track } from '@/analysis'
+import { analyzeTrack, type Track } from '@/analysis'
 import type { AppContext } from '@/services/data/appContext'
 import { prepareSaveRecord } from '@/services/data/sets/prepareSaveRecord'
 import type { GameSet, Goal, SetRecord, SetStatus } from '@/types'
 import { VIDEO_DIRECTORY } from '../../dev/preview/devicePaths'
 import type { DeviceStorage } from '../../dev/preview/server/deviceStorage'
-import { createSampleTrack, SAMPLE_CORNERS, SAMPLE_DURATION_MS } from '../../dev/sample/sampleTrack'
+import { createLoopedTrack } from '../../dev/sample/loopedTrack'
+import { SAMPLE_CORNERS, SAMPLE_DURATION_MS } from '../../dev/sample/sampleTrack'
 import { buildTeams, gameSetFactory, playerFactory, recordingFactory } from '../../test/factories'
 import { createSampleVariant } from './videos'
 import { createReadStream } from 'node:fs'
@@ -21,17 +22,6 @@ export interface SampleSetOptions {
     set?: Partial<GameSet>
     /** Replaces the goals that analysis proposes. */
     editGoals?: (goals: Goal[]) => Goal[]
-}
-
-function createLoopedTrack(loopCount: number): Track {
-    const track = createSampleTrack()
-    return Track.fromFrames(
-        Array.from({ length: track.frameCount * loopCount }, (_, index) => {
-            const frame = track.getFrame(index % track.frameCount)
-            const offsetMs = Math.floor(index / track.frameCount) * SAMPLE_DURATION_MS
-            return { ...frame, tMs: frame.tMs + offsetMs }
-        }),
-    )
 }
 
 function buildRecord(set: GameSet, track: Track): SetRecord {
