@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { z } from 'zod'
 import { orderCornersClockwise, validateCorners } from '@/analysis'
 import { CAMERA_POSITIONS, type Calibration } from '@/types'
+import { describeError } from './command'
 
 const pointSchema = z.object({ x: z.number(), y: z.number() })
 const calibrationSchema = z.object({
@@ -32,7 +33,6 @@ export function readCalibrationFile(filePath: string, aspectRatio: number): Cali
     try {
         return parseCalibration(readFileSync(filePath, 'utf8'), aspectRatio)
     } catch (error) {
-        const cause = error instanceof Error ? error.message : String(error)
-        throw new Error(`cannot use the calibration file ${filePath}: ${cause}`)
+        throw new Error(`cannot use the calibration file ${filePath}: ${describeError(error)}`)
     }
 }

@@ -1,4 +1,5 @@
 import path from 'node:path'
+import { TrackerError } from '@/services/device/ballTracker'
 
 /** npm runs a script in the repository's root and keeps the caller's directory in INIT_CWD. */
 export function resolveCallerPath(filePath: string): string {
@@ -13,10 +14,17 @@ export function getVideoPath(positionals: string[], usage: string): string {
     return resolveCallerPath(positionals[0])
 }
 
+export function describeError(error: unknown): string {
+    if (error instanceof TrackerError) {
+        return `${error.code}: ${error.message}`
+    }
+    return error instanceof Error ? error.message : String(error)
+}
+
 /** Reports a failure of `command` on stderr, without a stack trace, and exits with 1. */
 export function runCommand(command: () => Promise<void>): void {
     command().catch((error: unknown) => {
-        console.error(`Error: ${error instanceof Error ? error.message : String(error)}`)
+        console.error(`Error: ${describeError(error)}`)
         process.exitCode = 1
     })
 }
