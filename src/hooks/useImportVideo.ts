@@ -1,5 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
+import { replaceSetupWithCalibration } from '@/navigation/setupActions'
 import { useImportVideoMutation } from '@/store'
 import type { SetSetup } from '@/types'
 import { useAction } from './useAction'
@@ -12,14 +13,14 @@ export interface VideoImport {
     dismissError: () => void
 }
 
-/** Opens the picker, creates the set and replaces the current screen with its calibration. */
+/** Opens the picker, creates the set and opens its calibration. */
 export function useImportVideo(): VideoImport {
     const navigation = useNavigation()
     const [importVideo] = useImportVideoMutation()
     const [error, setError] = useState<unknown>(null)
     const action = useAction(async (setup: SetSetup) => {
         const set = await importVideo(setup).unwrap()
-        if (set) navigation.dispatch(StackActions.replace('Calibration', { setId: set.id }))
+        if (set) navigation.dispatch(replaceSetupWithCalibration(set.id))
     }, setError)
     return {
         importVideo: action.run,

@@ -2,7 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { JSX } from 'react'
 import { LicensesScreen } from '@/screens/settings/LicensesScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
+import { CaptureScreen } from '@/screens/sets/CaptureScreen'
 import { EditSetScreen } from '@/screens/sets/EditSetScreen'
+import { FilmingGuideScreen } from '@/screens/sets/FilmingGuideScreen'
 import { NewSetScreen } from '@/screens/sets/NewSetScreen'
 import { SetReportScreen } from '@/screens/sets/SetReportScreen'
 import type { RootStackParamList } from './routes'
@@ -23,6 +25,13 @@ export function AppNavigator(): JSX.Element {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="NewSet" component={NewSetScreen} />
+            {/* A phone that lies flat keeps this orientation. Large screens may ignore it. */}
+            <Stack.Screen
+                name="Capture"
+                component={CaptureScreen}
+                options={{ orientation: 'landscape' }}
+            />
+            <Stack.Screen name="FilmingGuide" component={FilmingGuideScreen} />
             <Stack.Screen name="EditSet" component={EditSetScreen} />
             <Stack.Screen name="SetReport" component={SetReportScreen} />
         </Stack.Navigator>

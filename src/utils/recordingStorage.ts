@@ -16,6 +16,7 @@ export function getRecordableMinutes(freeBytes: number): number {
 /** "Space for 45 min", and whole hours from two hours. */
 export function formatRecordableTime(minutes: number): string {
     if (minutes < 1) return 'Storage almost full'
-    const duration = minutes < 120 ? `${minutes} min` : formatCount(Math.floor(minutes / 60), 'hour')
+    const duration =
+        minutes < 120 ? `${minutes} min` : formatCount(Math.floor(minutes / 60), 'hour')
     return `Space for ${duration}`
 }

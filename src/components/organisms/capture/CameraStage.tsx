@@ -105,8 +105,16 @@ const tallStyles = StyleSheet.create({
 
 const wideStyles = StyleSheet.create({
     stage: { flex: 1, flexDirection: 'row' },
-    navigation: { alignItems: 'center', justifyContent: 'space-between', paddingBottom: SPACING.sm },
+    navigation: {
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        paddingBottom: SPACING.sm,
+    },
     content: { flex: 1 },
     frame: { flex: 1, borderRadius: RADIUS.card },
-    controls: { alignItems: 'center', justifyContent: 'space-evenly', paddingHorizontal: SPACING.md },
+    controls: {
+        alignItems: 'center',
+        justifyContent: 'space-evenly',
+        paddingHorizontal: SPACING.md,
+    },
 })

@@ -53,9 +53,16 @@ export function CaptureBlockedState({
     const { system } = useServices()
     const openSettings = useAction(() => system.openSettings())
     return (
-        <EmptyState {...EXPLANATIONS[blocker]} iconTone={blocker === 'notAsked' ? 'accent' : 'warning'}>
-            {blocker === 'notAsked' && <Button label="Continue" onPress={capture.requestPermission} />}
-            {blocker === 'denied' && <Button label="Allow camera" onPress={capture.requestPermission} />}
+        <EmptyState
+            {...EXPLANATIONS[blocker]}
+            iconTone={blocker === 'notAsked' ? 'accent' : 'warning'}
+        >
+            {blocker === 'notAsked' && (
+                <Button label="Continue" onPress={capture.requestPermission} />
+            )}
+            {blocker === 'denied' && (
+                <Button label="Allow camera" onPress={capture.requestPermission} />
+            )}
             {(blocker === 'denied' || blocker === 'blocked') && (
                 <Button
                     label="Open settings"
@@ -63,7 +70,9 @@ export function CaptureBlockedState({
                     onPress={openSettings.run}
                 />
             )}
-            {blocker === 'cameraFailed' && <Button label="Try again" onPress={capture.restartCamera} />}
+            {blocker === 'cameraFailed' && (
+                <Button label="Try again" onPress={capture.restartCamera} />
+            )}
             {blocker !== 'lowStorage' && (
                 <Button
                     label={isImporting ? 'Importing…' : 'Import video'}

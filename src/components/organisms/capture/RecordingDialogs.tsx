@@ -1,6 +1,7 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import type { Recording } from '@/hooks/capture/useRecording'
+import { removeSetupForm, replaceSetupWithCalibration } from '@/navigation/setupActions'
 import { RecordingErrorDialog } from './RecordingErrorDialog'
 import { RecordingLeaveGuard } from './RecordingLeaveGuard'
 import { RecordingSavedDialog } from './RecordingSavedDialog'
@@ -15,6 +16,11 @@ export function RecordingDialogs({ recording }: RecordingDialogsProps): JSX.Elem
     const isFocused = useIsFocused()
     if (!isFocused) return null
 
+    function prepareNextSet(): void {
+        navigation.dispatch(removeSetupForm)
+        recording.reset()
+    }
+
     const { state } = recording
     switch (state.phase) {
         case 'recording':
@@ -25,11 +31,9 @@ export function RecordingDialogs({ recording }: RecordingDialogsProps): JSX.Elem
                     durationMs={state.set.endMs}
                     stopReason={state.video.stopReason}
                     onCalibrate={() =>
-                        navigation.dispatch(
-                            StackActions.replace('Calibration', { setId: state.set.id }),
-                        )
+                        navigation.dispatch(replaceSetupWithCalibration(state.set.id))
                     }
-                    onFilmNext={recording.reset}
+                    onFilmNext={prepareNextSet}
                 />
             )
         case 'saveFailed':

@@ -36,7 +36,11 @@ export function RecordingErrorDialog({
             onDismiss={onDismiss}
             actions={
                 <>
-                    <Button label={isRejected ? 'Keep' : 'Later'} variant="text" onPress={onDismiss} />
+                    <Button
+                        label={isRejected ? 'Keep' : 'Later'}
+                        variant="text"
+                        onPress={onDismiss}
+                    />
                     {isRejected ? (
                         <Button label="Delete video" isDestructive onPress={deleteVideo.run} />
                     ) : (
