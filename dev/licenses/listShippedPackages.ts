@@ -6,6 +6,10 @@ import { dependencies } from '../../package.json'
 
 const PACKAGE_DIRECTORY_PATTERN = /^.*\/node_modules\/(@[^/]+\/)?[^/]+/
 
+interface IndexedSourceMap {
+    sections: { map: { sources: string[] } }[]
+}
+
 function listBundledSources(): string[] {
     const outputDirectory = mkdtempSync(join(tmpdir(), 'fivebar-licenses-'))
     const sourceMapPath = join(outputDirectory, 'index.map')
@@ -19,7 +23,8 @@ function listBundledSources(): string[] {
     }
     try {
         execFileSync('npx', ['react-native', 'bundle', ...Object.entries(options).flat()])
-        return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources
+        const { sections }: IndexedSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
+        return sections.flatMap(section => section.map.sources)
     } finally {
         rmSync(outputDirectory, { recursive: true })
     }

@@ -10,8 +10,8 @@ import {
     SET_FORMATS,
     SIDES,
     TEAM_COLORS,
-    type TeamSlot,
 } from '@/types'
+import { listPlayerIds } from '@/utils/playerNames'
 
 // Forms, use cases and the restore of a backup share these rules. Messages are shown in forms.
 
@@ -68,18 +68,14 @@ const teamSlotSchema = z.object({
         .min(1),
 })
 
-function listPlayerIds(team: TeamSlot): string[] {
-    return team.segments.flatMap(segment => [segment.attackPlayerId, segment.defensePlayerId])
-}
-
 export const setSetupSchema = z.object({
     competitionId: idSchema.nullable(),
     format: z.enum(SET_FORMATS),
     cameraPosition: z.enum(CAMERA_POSITIONS),
     goalsPerLeg: z.int().positive().nullable(),
     teams: z.object({ A: teamSlotSchema, B: teamSlotSchema }).refine(({ A, B }) => {
-        const opponentIds = new Set(listPlayerIds(B))
-        return !listPlayerIds(A).some(id => opponentIds.has(id))
+        const opponentIds = new Set(listPlayerIds(B.segments))
+        return !listPlayerIds(A.segments).some(id => opponentIds.has(id))
     }, 'A player cannot be on both teams'),
 })
 

@@ -1,5 +1,5 @@
-import { getTableColumns, type Query, sql } from 'drizzle-orm'
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
+import { eq, getTableColumns, type Query, sql } from 'drizzle-orm'
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import type { DatabaseConnection, SqlStatement, SqlValue } from '../device/databaseConnection'
 
@@ -46,4 +46,13 @@ export function createUpsert<Table extends SQLiteTable>(
         )
         return [{ sql: text, params: params as SqlValue[] }]
     }
+}
+
+/** Returns a function that prepares the deletion of the rows in which `column` holds a key. */
+export function createDelete(database: Database, column: SQLiteColumn): (key: string) => Write {
+    const { sql: text } = database
+        .delete(column.table)
+        .where(eq(column, sql.placeholder('key')))
+        .toSQL()
+    return key => [{ sql: text, params: [key] }]
 }

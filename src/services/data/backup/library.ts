@@ -28,10 +28,11 @@ export function countLibrary({ players, competitions, records }: Library): Libra
 export function loadLibrary(context: AppContext): Promise<Library> {
     const { players, competitions, sets, events } = context.repositories
     return context.runExclusive(async () => {
-        const records: SetRecord[] = []
-        for (const set of await sets.list({ status: 'done' })) {
-            records.push({ set, ...(await events.load(set.id)) })
-        }
+        const eventsBySetId = await events.list()
+        const records = (await sets.list({ status: 'done' })).map(set => ({
+            set,
+            ...(eventsBySetId.get(set.id) ?? { possessions: [], goals: [] }),
+        }))
         return { players: await players.list(), competitions: await competitions.list(), records }
     })
 }

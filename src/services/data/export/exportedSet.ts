@@ -2,7 +2,7 @@ import dayjs from 'dayjs'
 import type { Library } from '../backup/library'
 import { deriveSetStatistics, type SetStatistics } from '@/statistics'
 import type { GameSet } from '@/types'
-import { UNKNOWN_PLAYER_NAME } from '@/utils/labels'
+import { createPlayerNames, type PlayerNames } from '@/utils/playerNames'
 
 /** A set with the names and figures that both CSV files need. */
 export interface ExportedSet {
@@ -12,13 +12,12 @@ export interface ExportedSet {
     date: string
     matchName: string | null
     tournamentName: string | null
-    getPlayerName: (playerId: string) => string
+    names: PlayerNames
 }
 
 export function listExportedSets({ players, competitions, records }: Library): ExportedSet[] {
-    const playerNames = new Map(players.map(({ id, name }) => [id, name]))
+    const names = createPlayerNames(players)
     const competitionsById = new Map(competitions.map(entry => [entry.id, entry]))
-    const getPlayerName = (id: string): string => playerNames.get(id) ?? UNKNOWN_PLAYER_NAME
 
     return records.map(record => {
         const { set } = record
@@ -29,7 +28,7 @@ export function listExportedSets({ players, competitions, records }: Library): E
             date: dayjs(set.recordedAt).format('YYYY-MM-DD HH:mm'),
             matchName: match?.name ?? null,
             tournamentName: competitionsById.get(match?.parentId ?? '')?.name ?? null,
-            getPlayerName,
+            names,
         }
     })
 }

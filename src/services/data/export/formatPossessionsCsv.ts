@@ -57,7 +57,7 @@ function buildRow(exported: ExportedSet, possession: DerivedPossession): CsvCell
         exported.date,
         possession.rallyIndex + 1,
         team,
-        exported.getPlayerName(isBackRod(rod) ? defensePlayerId : attackPlayerId),
+        exported.names.getPlayerName(isBackRod(rod) ? defensePlayerId : attackPlayerId),
         ROD_LABELS[rod],
         Math.round(startMs - set.startMs),
         Math.round(possession.endMs - startMs),

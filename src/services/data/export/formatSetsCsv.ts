@@ -1,4 +1,3 @@
-import uniq from 'lodash/uniq'
 import type { ExportedSet } from './exportedSet'
 import { type CsvCell, formatCsv } from './formatCsv'
 import { getConversion, type RodStats } from '@/statistics'
@@ -24,10 +23,9 @@ const ROD_STAT_COLUMNS: Record<string, (stats: RodStats) => CsvCell> = {
 }
 const STATISTICS_HEADER = ['attack goals', ...Object.keys(ROD_STAT_COLUMNS)]
 
-function listTeamCells({ set, getPlayerName }: ExportedSet, side: Side): CsvCell[] {
-    const { color, segments } = set.teams[side]
-    const playerIds = uniq(segments.flatMap(entry => [entry.attackPlayerId, entry.defensePlayerId]))
-    return [playerIds.map(getPlayerName).join(' & '), COLOR_LABELS[color], set.score[side]]
+function listTeamCells({ set, names }: ExportedSet, side: Side): CsvCell[] {
+    const team = set.teams[side]
+    return [names.getTeamName(team), COLOR_LABELS[team.color], set.score[side]]
 }
 
 function listStatisticsCells({ statistics }: ExportedSet, side: Side): CsvCell[] {

@@ -1,5 +1,4 @@
 import truncate from 'lodash/truncate'
-import uniq from 'lodash/uniq'
 import { v4 as createId } from 'uuid'
 import { AppError } from '../../appError'
 import type { Write } from '../../local/database'
@@ -16,7 +15,7 @@ import {
     type SetRecord,
     SIDES,
 } from '@/types'
-import { UNKNOWN_PLAYER_NAME } from '@/utils/labels'
+import { createPlayerNames } from '@/utils/playerNames'
 
 /** Keeps a slip on the scrubber from making a set in which nothing can have happened. */
 export const MIN_SPLIT_PART_MS = 1000
@@ -33,13 +32,8 @@ export interface SplitResult {
 
 /** Returns a match named after the set's opening lineups. */
 async function buildMatch({ repositories }: AppContext, set: GameSet): Promise<Competition> {
-    const players = await repositories.players.list()
-    const teamNames = SIDES.map(side => {
-        const { attackPlayerId, defensePlayerId } = set.teams[side].segments[0]
-        return uniq([attackPlayerId, defensePlayerId])
-            .map(id => players.find(player => player.id === id)?.name ?? UNKNOWN_PLAYER_NAME)
-            .join(' & ')
-    })
+    const { getLineupName } = createPlayerNames(await repositories.players.list())
+    const teamNames = SIDES.map(side => getLineupName(set.teams[side].segments[0]))
     const name = truncate(teamNames.join(' vs '), {
         length: MAX_COMPETITION_NAME_LENGTH,
         omission: '…',

@@ -24,12 +24,12 @@ export async function listSets(
 
     const items = summaries.map(summary => {
         const match = summary.competitionId ? matches.get(summary.competitionId) : undefined
-        return {
-            ...summary,
+        // Extending the row is several times faster than spreading it in an interpreter.
+        return Object.assign(summary, {
             matchName: match?.name ?? null,
             setNumber: match ? ++match.setCount : null,
             pendingGoalCount: pendingGoalCounts.get(summary.id) ?? 0,
-        }
+        })
     })
     return items.reverse()
 }

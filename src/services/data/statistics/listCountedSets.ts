@@ -30,7 +30,7 @@ export function listCountedSets(
         for (const summary of summaries) {
             const intervals =
                 cachedIntervals.get(summary.id) ?? (await rebuildIntervals(context, summary.id))
-            countedSets.push({ ...summary, intervals })
+            countedSets.push(Object.assign(summary, { intervals }))
         }
         return countedSets
     })

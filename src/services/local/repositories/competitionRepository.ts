@@ -1,5 +1,6 @@
-import { desc, eq, type SQL } from 'drizzle-orm'
-import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm'
+import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { readRows } from '../readRows'
 import { competitions } from '../schema'
 import type { Competition } from '@/types'
 
@@ -16,19 +17,21 @@ export interface CompetitionRepository {
 
 export function createCompetitionRepository(database: Database): CompetitionRepository {
     const listWhere = (condition?: SQL): Promise<Competition[]> =>
-        database
-            .select()
-            .from(competitions)
-            .where(condition)
-            .orderBy(desc(competitions.date), competitions.id)
+        readRows(
+            getTableColumns(competitions),
+            database
+                .select()
+                .from(competitions)
+                .where(condition)
+                .orderBy(desc(competitions.date), competitions.id),
+        )
 
     return {
         load: async id => (await listWhere(eq(competitions.id, id))).at(0),
         list: () => listWhere(),
         listMatches: tournamentId => listWhere(eq(competitions.parentId, tournamentId)),
         prepareSave: createUpsert(database, competitions),
-        prepareDelete: id =>
-            prepareWrite(database.delete(competitions).where(eq(competitions.id, id))),
+        prepareDelete: createDelete(database, competitions.id),
         prepareDeleteAll: () => prepareWrite(database.delete(competitions)),
     }
 }

@@ -1,6 +1,7 @@
 import { and, count, eq, getTableColumns, inArray } from 'drizzle-orm'
 import omit from 'lodash/omit'
-import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { readRows } from '../readRows'
 import { goals, possessionLists, sets } from '../schema'
 import type { Goal, Possession, SetRecord } from '@/types'
 
@@ -9,6 +10,8 @@ export type SetEvents = Pick<SetRecord, 'possessions' | 'goals'>
 /** Lists are in time order. */
 export interface EventRepository {
     load(setId: string): Promise<SetEvents>
+    /** By set id, for every set that has been in review. */
+    list(): Promise<Map<string, SetEvents>>
     listGoals(setId: string): Promise<Goal[]>
     /** By set id, for the sets in review. */
     countPendingGoals(): Promise<Map<string, number>>
@@ -23,13 +26,17 @@ const GOAL_FIELDS = omit(getTableColumns(goals), 'setId')
 export function createEventRepository(database: Database): EventRepository {
     const prepareUpsertGoal = createUpsert(database, goals)
     const prepareUpsertPossessions = createUpsert(database, possessionLists)
+    const prepareDeleteGoals = createDelete(database, goals.setId)
 
     const listGoals = (setId: string): Promise<Goal[]> =>
-        database
-            .select(GOAL_FIELDS)
-            .from(goals)
-            .where(eq(goals.setId, setId))
-            .orderBy(goals.tMs, goals.id)
+        readRows(
+            GOAL_FIELDS,
+            database
+                .select(GOAL_FIELDS)
+                .from(goals)
+                .where(eq(goals.setId, setId))
+                .orderBy(goals.tMs, goals.id),
+        )
 
     async function listPossessions(setId: string): Promise<Possession[]> {
         const rows = await database
@@ -44,6 +51,17 @@ export function createEventRepository(database: Database): EventRepository {
             possessions: await listPossessions(setId),
             goals: await listGoals(setId),
         }),
+        async list() {
+            const lists = await database.select().from(possessionLists)
+            const events = new Map<string, SetEvents>(
+                lists.map(({ setId, possessions }) => [setId, { possessions, goals: [] }]),
+            )
+            const query = database.select().from(goals).orderBy(goals.tMs, goals.id)
+            for (const { setId, ...goal } of await readRows(getTableColumns(goals), query)) {
+                events.get(setId)?.goals.push(goal)
+            }
+            return events
+        },
         listGoals,
         async countPendingGoals() {
             const reviewSetIds = database
@@ -59,7 +77,7 @@ export function createEventRepository(database: Database): EventRepository {
         },
         prepareSave: (setId, events) => [
             ...prepareUpsertPossessions({ setId, possessions: events.possessions }),
-            ...prepareWrite(database.delete(goals).where(eq(goals.setId, setId))),
+            ...prepareDeleteGoals(setId),
             ...events.goals.flatMap(goal => prepareUpsertGoal({ ...goal, setId })),
         ],
         prepareSaveGoal: (setId, goal) => prepareUpsertGoal({ ...goal, setId }),

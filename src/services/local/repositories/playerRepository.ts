@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm'
-import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
 import { players } from '../schema'
 import type { Player } from '@/types'
 
@@ -16,7 +16,7 @@ export function createPlayerRepository(database: Database): PlayerRepository {
         load: async id => (await database.select().from(players).where(eq(players.id, id))).at(0),
         list: () => database.select().from(players).orderBy(players.createdAt, players.id),
         prepareSave: createUpsert(database, players),
-        prepareDelete: id => prepareWrite(database.delete(players).where(eq(players.id, id))),
+        prepareDelete: createDelete(database, players.id),
         prepareDeleteAll: () => prepareWrite(database.delete(players)),
     }
 }

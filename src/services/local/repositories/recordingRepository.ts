@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm'
-import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
 import { pendingFileDeletions, recordings } from '../schema'
 import type { Recording } from '@/types'
 
@@ -27,11 +27,6 @@ export function createRecordingRepository(database: Database): RecordingReposito
                 database.insert(pendingFileDeletions).values({ fileName }).onConflictDoNothing(),
             ),
         ],
-        prepareCompleteDeletion: fileName =>
-            prepareWrite(
-                database
-                    .delete(pendingFileDeletions)
-                    .where(eq(pendingFileDeletions.fileName, fileName)),
-            ),
+        prepareCompleteDeletion: createDelete(database, pendingFileDeletions.fileName),
     }
 }

@@ -1,6 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm'
 import pick from 'lodash/pick'
-import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { readRows } from '../readRows'
 import { lineupSegments, sets, teamSlots } from '../schema'
 import { buildSetCondition, type SetFilter } from './setFilter'
 import { type BySide, type GameSet, SIDES, type TeamSlot } from '@/types'
@@ -34,7 +35,7 @@ export interface SetRepository {
 }
 
 /** Reads both teams with their segments as one JSON value, so that a set takes one row. */
-const TEAMS_FIELD = sql`(
+const TEAMS_FIELD = sql<BySide<TeamSlot>>`(
     select json_group_object(slot.side, json_object('color', slot.color, 'segments', json((
         select json_group_array(json_object(
             'startMs', segment.start_ms,
@@ -44,28 +45,35 @@ const TEAMS_FIELD = sql`(
         from lineup_segments segment
         where segment.set_id = slot.set_id and segment.side = slot.side))))
     from team_slots slot where slot.set_id = sets.id
-)`.mapWith((json: string): BySide<TeamSlot> => JSON.parse(json))
+)`
 
 const { scoreA, scoreB, ...SET_COLUMNS } = getTableColumns(sets)
-const NESTED_FIELDS = { teams: TEAMS_FIELD, score: { A: scoreA, B: scoreB } }
-const SET_FIELDS = { ...SET_COLUMNS, ...NESTED_FIELDS }
-const SUMMARY_FIELDS = { ...pick(SET_COLUMNS, SUMMARY_KEYS), ...NESTED_FIELDS }
+const JSON_FIELDS = {
+    teams: TEAMS_FIELD,
+    score: sql<BySide<number>>`json_object('A', ${scoreA}, 'B', ${scoreB})`,
+}
+const SET_FIELDS = { ...SET_COLUMNS, ...JSON_FIELDS }
+const SUMMARY_FIELDS = { ...pick(SET_COLUMNS, SUMMARY_KEYS), ...JSON_FIELDS }
 const PLAYING_ORDER = [sets.recordedAt, sets.startMs, sets.id]
 
 export function createSetRepository(database: Database): SetRepository {
     const prepareUpsertSet = createUpsert(database, sets)
     const prepareUpsertSlot = createUpsert(database, teamSlots)
     const prepareUpsertSegment = createUpsert(database, lineupSegments)
+    const prepareDeleteSlots = createDelete(database, teamSlots.setId)
 
     const list = (filter: SetFilter = {}): Promise<GameSet[]> =>
-        database
-            .select(SET_FIELDS)
-            .from(sets)
-            .where(buildSetCondition(filter))
-            .orderBy(...PLAYING_ORDER)
+        readRows(
+            SET_FIELDS,
+            database
+                .select(SET_FIELDS)
+                .from(sets)
+                .where(buildSetCondition(filter))
+                .orderBy(...PLAYING_ORDER),
+        )
 
     const prepareSaveTeams = ({ id: setId, teams }: GameSet): Write => [
-        ...prepareWrite(database.delete(teamSlots).where(eq(teamSlots.setId, setId))),
+        ...prepareDeleteSlots(setId),
         ...SIDES.flatMap(side => [
             ...prepareUpsertSlot({ setId, side, color: teams[side].color }),
             ...teams[side].segments.flatMap((segment, segmentIndex) =>
@@ -78,11 +86,14 @@ export function createSetRepository(database: Database): SetRepository {
         load: async id => (await list({ id })).at(0),
         list,
         listSummaries: (filter = {}) =>
-            database
-                .select(SUMMARY_FIELDS)
-                .from(sets)
-                .where(buildSetCondition(filter))
-                .orderBy(...PLAYING_ORDER),
+            readRows(
+                SUMMARY_FIELDS,
+                database
+                    .select(SUMMARY_FIELDS)
+                    .from(sets)
+                    .where(buildSetCondition(filter))
+                    .orderBy(...PLAYING_ORDER),
+            ),
         async listIds(filter = {}) {
             const rows = await database
                 .select({ id: sets.id })
@@ -102,7 +113,7 @@ export function createSetRepository(database: Database): SetRepository {
                     .set({ scoreA: score.A, scoreB: score.B })
                     .where(eq(sets.id, id)),
             ),
-        prepareDelete: id => prepareWrite(database.delete(sets).where(eq(sets.id, id))),
+        prepareDelete: createDelete(database, sets.id),
         prepareDeleteAll: () => prepareWrite(database.delete(sets)),
     }
 }

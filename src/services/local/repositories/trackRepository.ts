@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm'
-import { createUpsert, type Database, prepareWrite, type Write } from '../database'
+import { createDelete, createUpsert, type Database, type Write } from '../database'
 import { tracks } from '../schema'
 
 /** Holds a set's track in the format that `BallTracker.start` returns. */
@@ -19,7 +19,6 @@ export function createTrackRepository(database: Database): TrackRepository {
             return rows.at(0)?.frames.slice().buffer
         },
         prepareSave: (setId, buffer) => prepareUpsert({ setId, frames: new Uint8Array(buffer) }),
-        prepareDelete: setId =>
-            prepareWrite(database.delete(tracks).where(eq(tracks.setId, setId))),
+        prepareDelete: createDelete(database, tracks.setId),
     }
 }
