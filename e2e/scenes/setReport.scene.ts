@@ -20,7 +20,10 @@ scene('report of a doubles set', async ({ app, page, capture }) => {
     await app.loadLibrary(selectSampleSet(({ set }) => set.format === '2v2'))
     await openReport(app)
     await captureSections(page, capture, 'report')
-    await page.getByRole('button', { name: /scored for/ }).first().click()
+    await page
+        .getByRole('button', { name: /scored for/ })
+        .first()
+        .click()
     await capture('report-replay')
 })
 

@@ -17,8 +17,16 @@ const SCALES: readonly HistogramScale[] = [
     { rangeMs: MAX_HISTOGRAM_RANGE_MS, binWidthMs: 1000, tickStepMs: 3000 },
 ]
 
-/** The smallest scale that holds `longestMs`. */
-export function getHistogramScale(longestMs: number): HistogramScale {
+/** In a large sample, the few longest waits would squeeze all the others into a corner. */
+const COVERED_SHARE = 0.97
+
+/** The smallest scale that holds each list of samples, given in ascending order. */
+export function getHistogramScale(sampleLists: readonly (readonly number[])[]): HistogramScale {
+    const longestMs = Math.max(
+        ...sampleLists.map(
+            samplesMs => samplesMs[Math.ceil(samplesMs.length * COVERED_SHARE) - 1] ?? 0,
+        ),
+    )
     return SCALES.find(({ rangeMs }) => longestMs < rangeMs) ?? SCALES[SCALES.length - 1]
 }
 

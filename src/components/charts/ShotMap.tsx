@@ -10,8 +10,11 @@ import { RodLines } from './RodLines'
 /** Left to right when the goal is at the top. */
 export const GOAL_PARTS_FROM_LEFT: readonly GoalPart[] = ['far', 'middle', 'near']
 
-const FAN_HEIGHT = 76
-const FIELD_DEPTH = 450
+const FAN_HEIGHT = 60
+const FIELD_DEPTH = 420
+/** A shot from beside a wall starts just outside the map. */
+const VISIBLE_WIDTH = 540
+const LEFT_X = (TABLE_WIDTH_MM - VISIBLE_WIDTH) / 2
 const FAN_GAP = 4
 const LEFT_POST_X = (TABLE_WIDTH_MM - GOAL_WIDTH_MM) / 2
 
@@ -25,11 +28,11 @@ export interface ShotMapProps {
 
 /** Widens a third of the goal mouth to a third of the map, where its figures stand. */
 function getFanPoints(index: number): string {
-    const top = TABLE_WIDTH_MM / 3
+    const top = VISIBLE_WIDTH / 3
     const mouth = GOAL_WIDTH_MM / 3
     return [
-        [index * top + FAN_GAP, -FAN_HEIGHT],
-        [(index + 1) * top - FAN_GAP, -FAN_HEIGHT],
+        [LEFT_X + index * top + FAN_GAP, -FAN_HEIGHT],
+        [LEFT_X + (index + 1) * top - FAN_GAP, -FAN_HEIGHT],
         [LEFT_POST_X + (index + 1) * mouth - FAN_GAP / 2, 0],
         [LEFT_POST_X + index * mouth + FAN_GAP / 2, 0],
     ].join(' ')
@@ -47,7 +50,7 @@ export function ShotMap({
     return (
         <MapFrame
             description={description}
-            viewBox={[0, -FAN_HEIGHT, TABLE_WIDTH_MM, FAN_HEIGHT + FIELD_DEPTH]}
+            viewBox={[LEFT_X, -FAN_HEIGHT, VISIBLE_WIDTH, FAN_HEIGHT + FIELD_DEPTH]}
         >
             {GOAL_PARTS_FROM_LEFT.map((part, index) => {
                 const ratio = getRatio(goalParts[part]) ?? 0
@@ -59,9 +62,9 @@ export function ShotMap({
                             opacity={0.16 + 0.4 * ratio}
                         />
                         <Rect
-                            x={(index * TABLE_WIDTH_MM) / 3 + FAN_GAP}
+                            x={LEFT_X + (index * VISIBLE_WIDTH) / 3 + FAN_GAP}
                             y={-FAN_HEIGHT}
-                            width={TABLE_WIDTH_MM / 3 - 2 * FAN_GAP}
+                            width={VISIBLE_WIDTH / 3 - 2 * FAN_GAP}
                             height={5}
                             fill={ratio > 0 ? colors.success : colors.neutral}
                         />
@@ -69,7 +72,7 @@ export function ShotMap({
                 )
             })}
             <G transform={rotation}>
-                <RodLines colors={rodColors} opacities={{ A: 0.7, B: 0.4 }} strokeWidth={5} />
+                <RodLines colors={rodColors} opacities={{ A: 0.7, B: 0.4 }} strokeWidth={4} />
             </G>
             <Line
                 x1={LEFT_POST_X}
@@ -78,7 +81,7 @@ export function ShotMap({
                 strokeWidth={5}
             />
             <G transform={rotation}>
-                <BallPaths marks={marks} strokeWidth={4} />
+                <BallPaths marks={marks} strokeWidth={3.2} />
             </G>
         </MapFrame>
     )

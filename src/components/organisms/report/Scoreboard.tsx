@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
-import { SPACING } from '@/theme'
+
 import type { ReportSubject } from './reportSubject'
 import { SubjectSwatch } from './SubjectSwatch'
 
@@ -10,6 +10,8 @@ import { SubjectSwatch } from './SubjectSwatch'
 export interface ReportTeam extends ReportSubject {
     /** The players. It may equal `label`, which is then not repeated. */
     name: string
+    /** The players of `name` one by one. A pair then takes a line each, so both always show. */
+    playerNames?: readonly string[]
     score: number
 }
 
@@ -21,6 +23,10 @@ export interface ScoreboardProps {
 
 export function describeTeam({ name, label }: ReportTeam): string {
     return name === label ? name : `${name} (${label})`
+}
+
+function listNameLines({ name, playerNames }: ReportTeam): readonly string[] {
+    return playerNames?.length === 2 ? playerNames : [name]
 }
 
 /** Both teams on either side of the score. */
@@ -35,14 +41,17 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
                     </AppText>
                 )}
             </Row>
-            <AppText
-                variant="name"
-                align={index === 1 ? 'right' : 'left'}
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.3}
-            >
-                {team.name}
-            </AppText>
+            {listNameLines(team).map((line, lineIndex, lines) => (
+                <AppText
+                    key={lineIndex}
+                    variant="name"
+                    align={index === 1 ? 'right' : 'left'}
+                    numberOfLines={2 / lines.length}
+                    maxFontSizeMultiplier={1.3}
+                >
+                    {line}
+                </AppText>
+            ))}
         </View>
     ))
     return (
@@ -66,6 +75,6 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-    team: { flex: 1, gap: SPACING.xs / 2 },
+    team: { flex: 1 },
     mirrored: { flexDirection: 'row-reverse' },
 })

@@ -49,6 +49,7 @@ export function SectionTabs({ tabs, subheader }: SectionTabsProps): JSX.Element 
                         inactiveColor={colors.muted}
                         pressColor={colors.raised}
                         style={styles.bar}
+                        contentContainerStyle={styles.tabs}
                         tabStyle={styles.tab}
                         indicatorStyle={styles.indicator}
                     />
@@ -68,8 +69,9 @@ const useStyles = createStyleHook(({ colors }) =>
             elevation: 0,
             shadowOpacity: 0,
         },
-        tab: { width: 'auto', minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.md },
-        label: TYPE_SCALE.bodyStrong,
+        tab: { width: 'auto', minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.sm + 2 },
+        label: { ...TYPE_SCALE.bodyStrong, marginHorizontal: 0 },
+        tabs: { paddingHorizontal: SPACING.sm - 2 },
         indicator: { height: 3, backgroundColor: colors.accent },
     }),
 )

@@ -24,10 +24,7 @@ export function formatSeconds(durationMs: number | null | undefined): string {
 type DescribeFinding = (name: string, rate: string, comparedRate: string) => [string, string]
 
 function describeShooter(part: string): DescribeFinding {
-    return (name, rate) => [
-        `${name} kept going for the ${part}`,
-        `${rate} shots went there. A defender will learn to wait for it.`,
-    ]
+    return (name, rate) => [`${name} kept going for the ${part}`, `${rate} shots went there.`]
 }
 
 /** The past tense reads correctly for a color, a player and a pair. */

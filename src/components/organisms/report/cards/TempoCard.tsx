@@ -22,7 +22,7 @@ export function TempoCard({
     const tempos = allSubjects.map(({ counts }) => summarizeTempo(counts, scope))
     const tempo = tempos[allSubjects.indexOf(subject)]
     const { samplesMs, quartiles } = tempo
-    const longestMs = Math.max(...tempos.map(other => other.samplesMs.at(-1) ?? 0))
+
     return (
         <ReportCard
             title={allSubjects.length > 1 ? subject.label : TEMPO_SCOPE_TEXTS[scope].habit}
@@ -36,7 +36,7 @@ export function TempoCard({
                     description={`Waits of ${subject.label}. ${describeMiddleHalf(scope, samplesMs.length, quartiles)}`}
                     samplesMs={samplesMs}
                     quartiles={quartiles}
-                    scale={getHistogramScale(longestMs)}
+                    scale={getHistogramScale(tempos.map(other => other.samplesMs))}
                     color={getSubjectColor(theme, subject)}
                 />
             )}

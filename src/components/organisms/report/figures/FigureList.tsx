@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { useTheme } from '@/theme'
 import { getSubjectColor, type ReportSubject } from '../reportSubject'
+import { CountRow } from './CountRow'
 import type { Figure } from './figure'
 import { FigureRow } from './FigureRow'
 
@@ -28,22 +29,28 @@ export function FigureList({
     isStatic,
 }: FigureListProps): JSX.Element {
     const theme = useTheme()
-    const shownFigures = figures.filter(
-        ({ getValue }) =>
-            emptyText === undefined || allSubjects.some(({ counts }) => getValue(counts).magnitude),
-    )
-    const amounts = figures
-        .flatMap(({ getValue }) => allSubjects.map(({ counts }) => getValue(counts)))
-        .filter(({ scale }) => scale === 'amount')
-    const maxAmount = Math.max(MIN_FULL_AMOUNT, ...amounts.map(({ magnitude }) => magnitude))
-
-    if (shownFigures.length === 0) {
+    const hasValue = ({ getValue }: Figure): boolean =>
+        allSubjects.some(({ counts }) => getValue(counts).magnitude > 0)
+    if (emptyText !== undefined && !figures.some(hasValue)) {
         return <AppText tone="muted">{emptyText}</AppText>
     }
+
+    const shownFigures = figures.filter(
+        figure => emptyText === undefined || figure.isKeptAtZero || hasValue(figure),
+    )
+    const values = figures.flatMap(({ getValue }) =>
+        allSubjects.map(({ counts }) => getValue(counts)),
+    )
+    const amounts = values.filter(({ scale }) => scale === 'amount')
+    const maxAmount = Math.max(MIN_FULL_AMOUNT, ...amounts.map(({ magnitude }) => magnitude))
+
+    const isBarChart = subjects.length === 1 && values.every(({ detail }) => detail === undefined)
+    const FigureLine = isBarChart ? CountRow : FigureRow
+
     return (
         <View>
             {shownFigures.map(figure => (
-                <FigureRow
+                <FigureLine
                     key={figure.label}
                     figure={figure}
                     isStatic={isStatic}

@@ -38,6 +38,7 @@ function createGoalSourceFigure(
         label,
         explanation,
         getValue: counts => createCountValue(getGoalSources(counts)[source]),
+        isKeptAtZero: source !== 'opposingOwnGoals' && source !== 'unattributed',
     }
 }
 

@@ -20,6 +20,8 @@ export interface Figure extends FigureLabel {
     getValue: (counts: Counts) => FigureValue
     /** Drawn in gray, for a ball that did not stay with the subject. */
     isNeutral?: boolean
+    /** Stays in a list that leaves out its zeros. */
+    isKeptAtZero?: boolean
 }
 
 export function createRateValue(rate: Rate): FigureValue {

@@ -41,7 +41,7 @@ export function RallyCard({ item, teams, onPress }: RallyCardProps): JSX.Element
             style={styles.card}
         >
             <Row gap="md">
-                <AppText variant="figure" tone="muted">
+                <AppText variant="figure" tone="muted" style={styles.score}>
                     {renderScore('A')}–{renderScore('B')}
                 </AppText>
                 <View style={styles.text}>
@@ -79,5 +79,6 @@ export function RallyCard({ item, teams, onPress }: RallyCardProps): JSX.Element
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+    score: { minWidth: 44 },
     text: { flex: 1 },
 })

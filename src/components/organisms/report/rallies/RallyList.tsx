@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
 import { Button } from '@/components/atoms/Button'
 import { Row } from '@/components/atoms/Row'
 import { EmptyState } from '@/components/molecules/EmptyState'
@@ -14,6 +15,13 @@ import { useHasPanes } from '../useHasPanes'
 import { RallyCard } from './RallyCard'
 import { RallyReplay } from './RallyReplay'
 import { listRallyItems, type RallyItem } from './rallyText'
+
+const LEGEND = (
+    <AppText variant="caption" tone="muted">
+        Each circle is a ball played by the goalie (G), defense (D), midfield (M) or attack (A). Tap
+        a rally to replay it.
+    </AppText>
+)
 
 export interface RallyListProps {
     report: SetReportData
@@ -61,7 +69,12 @@ export function RallyList({ report }: RallyListProps): JSX.Element {
 
     return (
         <>
-            <FlashList data={items} renderItem={renderItem} contentContainerStyle={styles.list} />
+            <FlashList
+                data={items}
+                renderItem={renderItem}
+                ListFooterComponent={replayItems.length > 0 ? LEGEND : null}
+                contentContainerStyle={styles.list}
+            />
             {replayItem && (
                 <Sheet
                     title={`${formatScore(replayItem.score.A, replayItem.score.B)} · ${replayItem.title}`}

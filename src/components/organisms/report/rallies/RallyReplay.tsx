@@ -24,6 +24,16 @@ export function RallyReplay({ report, item }: RallyReplayProps): JSX.Element {
     const { teams } = report.set
     const keyframes = useMemo(() => createReplayKeyframes(rally), [rally])
     const { elapsedMs, possessionIndex, play } = useReplay(keyframes)
+    const firstReplayedIndex = keyframes[0].possessionIndex
+    const lines = rally.possessions.map(({ id }, index) => (
+        <PossessionLine
+            key={id}
+            report={report}
+            rally={rally}
+            index={index}
+            isActive={index === possessionIndex}
+        />
+    ))
     return (
         <View style={styles.replay}>
             <ReplayDrawing
@@ -38,16 +48,13 @@ export function RallyReplay({ report, item }: RallyReplayProps): JSX.Element {
                 </AppText>
                 <LinkButton label="Play again" icon="replay" onPress={play} />
             </Row>
-            <SectionLabel>Ball by ball</SectionLabel>
-            {rally.possessions.map(({ id }, index) => (
-                <PossessionLine
-                    key={id}
-                    report={report}
-                    rally={rally}
-                    index={index}
-                    isActive={index === possessionIndex}
-                />
-            ))}
+            {lines.slice(firstReplayedIndex)}
+            {firstReplayedIndex > 0 && (
+                <View style={styles.earlier}>
+                    <SectionLabel>Earlier in this rally</SectionLabel>
+                    {lines.slice(0, firstReplayedIndex)}
+                </View>
+            )}
         </View>
     )
 }
@@ -55,4 +62,5 @@ export function RallyReplay({ report, item }: RallyReplayProps): JSX.Element {
 const styles = StyleSheet.create({
     replay: { gap: SPACING.xs },
     subtitle: { flex: 1 },
+    earlier: { gap: SPACING.xs, marginTop: SPACING.md },
 })

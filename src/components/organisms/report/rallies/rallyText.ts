@@ -1,7 +1,7 @@
 import { findIntervalIndex, getIntervalLineup, isBackRod } from '@/statistics'
 import type { DerivedPossession, Rally } from '@/statistics'
 import type { BySide, ReleaseType } from '@/types'
-import { formatCount } from '@/utils/formatNumber'
+
 import { formatVideoTime } from '@/utils/formatTime'
 import { getTeamLabel, type SetReportData } from '../set/setReportData'
 
@@ -17,7 +17,7 @@ const RELEASE_LABELS: Record<ReleaseType, string> = {
     shot: 'Shot',
     pass: 'Pass',
     clearance: 'Clearance',
-    controlLoss: 'Rolled',
+    controlLoss: 'Loose ball',
 }
 
 export function getHolderName(report: SetReportData, possession: DerivedPossession): string {
@@ -39,11 +39,12 @@ export function describeRelease({ possessions, goal }: Rally, index: number): st
     if (possession.targetRod === null) {
         return goal ? `${release}, then the goal` : `${release}, play stopped`
     }
-    const owner = possessions[index + 1].team === possession.team ? 'own' : 'their'
-    const target = `${owner} ${possession.targetRod}`
+    if (possessions[index + 1].team !== possession.team) {
+        return `${release}, lost to their ${possession.targetRod}`
+    }
     return possession.releaseType === 'shot'
-        ? `Shot missed, to ${target}`
-        : `${release} to ${target}`
+        ? `Shot, back to own ${possession.targetRod}`
+        : `${release} to own ${possession.targetRod}`
 }
 
 function describeResult(report: SetReportData, { goal }: Rally): string {
@@ -60,7 +61,7 @@ function describeResult(report: SetReportData, { goal }: Rally): string {
 }
 
 function describeCircumstances(report: SetReportData, rally: Rally): string {
-    const { goal, possessions, endMs } = rally
+    const { goal, endMs } = rally
     const parts = [formatVideoTime(endMs - report.set.startMs)]
     if (goal?.possession && !goal.isOwnGoal) {
         parts.push(`From the ${goal.possession.rod}`)
@@ -68,9 +69,7 @@ function describeCircumstances(report: SetReportData, rally: Rally): string {
     if (goal?.type === 'inOut') {
         parts.push('In-and-out')
     }
-    if (possessions.length > 0) {
-        parts.push(formatCount(possessions.length, 'ball'))
-    }
+
     return parts.join(' · ')
 }
 

@@ -1,7 +1,7 @@
 import { deriveSetStatistics, type SetStatistics } from '@/statistics'
 import type { GameSet, SetRecord, Side } from '@/types'
 import { COLOR_LABELS } from '@/utils/labels'
-import type { PlayerNames } from '@/utils/playerNames'
+import { listPlayerIds, type PlayerNames } from '@/utils/playerNames'
 import type { ReportTeam, ReportTeams } from '../Scoreboard'
 
 /** All that the report of one set shows. */
@@ -23,6 +23,7 @@ export function createSetReportData(record: SetRecord, playerNames: PlayerNames)
     const createTeam = (side: Side): ReportTeam => ({
         label: getTeamLabel(set, side),
         name: playerNames.getTeamName(set.teams[side]),
+        playerNames: listPlayerIds(set.teams[side].segments).map(playerNames.getPlayerName),
         color: set.teams[side].color,
         score: statistics.score[side],
         counts: statistics.counts[side],
