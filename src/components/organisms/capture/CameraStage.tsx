@@ -66,11 +66,11 @@ export function CameraStage({
                         style={styles.frame}
                     />
                     <CaptureTeams teams={setup.teams} canSwap={isIdle} onSwap={onSwapSides} />
-                    {!isLandscape && isIdle && (
+                    {!isLandscape && (
                         <Notice
                             icon="phone-rotate-landscape"
                             tone="accent"
-                            message="Turn the phone sideways before you put it in its mount."
+                            message="Film with the phone turned sideways, so that the whole table fits."
                         />
                     )}
                 </View>
@@ -93,7 +93,12 @@ const tallStyles = StyleSheet.create({
         justifyContent: 'space-between',
         paddingLeft: SPACING.xs,
     },
-    content: { flex: 1, paddingHorizontal: SPACING.sm, overflow: 'hidden' },
+    content: {
+        flex: 1,
+        justifyContent: 'center',
+        paddingHorizontal: SPACING.sm,
+        overflow: 'hidden',
+    },
     frame: { aspectRatio: 16 / 9, borderRadius: RADIUS.card },
     controls: {
         flexDirection: 'row',
