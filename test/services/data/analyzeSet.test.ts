@@ -1,0 +1,208 @@
+import { CORNERS, goalFactory } from '../../factories'
+import {
+    CALIBRATION,
+    createCalibratedSet,
+    createDoneSet,
+    confirmAllGoals,
+    listVideoNames,
+    startTestApp,
+    type TestApp,
+} from './testApp'
+import { Track } from '@/analysis'
+import { analyzeSet } from '@/services/data/analysis/analyzeSet'
+import { cancelAnalysis } from '@/services/data/analysis/cancelAnalysis'
+import { carryOverDecisions } from '@/services/data/analysis/carryOverDecisions'
+import { saveCalibration } from '@/services/data/calibration/saveCalibration'
+import { suggestCalibration } from '@/services/data/calibration/suggestCalibration'
+import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
+import { loadTrack } from '@/services/data/sets/loadTrack'
+import { TrackerError } from '@/services/device/ballTracker'
+
+let app: TestApp
+let setId: string
+
+beforeEach(async () => {
+    app = await startTestApp()
+    setId = await createCalibratedSet(app)
+})
+
+/** Starts an analysis, and resolves once the tracker waits at its first progress event. */
+async function startHeldAnalysis(): Promise<{ outcome: ReturnType<typeof analyzeSet> }> {
+    const { ballTracker } = app.services
+    ballTracker.hold()
+    const progress = new Promise(resolve => ballTracker.addProgressListener(resolve))
+    const outcome = analyzeSet(app, setId)
+    await progress
+    return { outcome }
+}
+
+describe('analyzeSet', () => {
+    it('opens the review with pending goals and no score', async () => {
+        await analyzeSet(app, setId)
+
+        expect(await loadSetDetail(app, setId)).toMatchObject({
+            set: { status: 'review', score: { A: 0, B: 0 } },
+            goals: [
+                { team: 'B', state: 'pending' },
+                { team: 'A', state: 'pending' },
+            ],
+        })
+    })
+
+    it('stores the track', async () => {
+        await analyzeSet(app, setId)
+
+        expect((await loadTrack(app, setId))?.listFrames()).toEqual(
+            app.services.ballTracker.track.listFrames(),
+        )
+    })
+
+    it('fails when the ball is not found', async () => {
+        const { ballTracker } = app.services
+        const frames = ballTracker.track.listFrames()
+        ballTracker.track = Track.fromFrames(frames.map(frame => ({ ...frame, confidence: 0 })))
+
+        expect(await analyzeSet(app, setId)).toEqual({
+            status: 'failed',
+            failureReason: 'ballNotFound',
+        })
+    })
+
+    it('fails when the video file is gone', async () => {
+        await app.services.files.deleteFile(app.services.files.listPaths()[0])
+
+        expect(await analyzeSet(app, setId)).toEqual({
+            status: 'failed',
+            failureReason: 'missingVideo',
+        })
+    })
+
+    it('can be retried after the decoder was lost', async () => {
+        jest.spyOn(app.services.ballTracker, 'start').mockRejectedValueOnce(
+            new TrackerError('decoderLost', 'the codec was reclaimed'),
+        )
+
+        await expect(analyzeSet(app, setId)).rejects.toMatchObject({ code: 'decoderLost' })
+        expect(await analyzeSet(app, setId)).toMatchObject({ status: 'review' })
+    })
+
+    it('returns to calibrating with the video when it is cancelled', async () => {
+        const { outcome } = await startHeldAnalysis()
+
+        await cancelAnalysis(app, setId)
+
+        expect(await outcome).toMatchObject({ status: 'calibrating' })
+        expect(await listVideoNames(app)).toHaveLength(1)
+    })
+
+    it('can be cancelled before the tracker starts', async () => {
+        const outcome = analyzeSet(app, setId)
+
+        await cancelAnalysis(app, setId)
+
+        expect(await outcome).toMatchObject({ status: 'calibrating' })
+    })
+
+    it('keeps the screen awake only while it runs', async () => {
+        const { outcome } = await startHeldAnalysis()
+        expect(app.services.system.isAwake).toBe(true)
+
+        app.services.ballTracker.release()
+        await outcome
+
+        expect(app.services.system.isAwake).toBe(false)
+    })
+
+    it('pauses while the app is in the background', async () => {
+        await startHeldAnalysis()
+
+        app.services.system.setForeground(false)
+        expect(app.services.ballTracker.isPaused).toBe(true)
+        app.services.system.setForeground(true)
+        expect(app.services.ballTracker.isPaused).toBe(false)
+    })
+
+    it('can be resumed with its corners after a restart', async () => {
+        await startHeldAnalysis()
+
+        const { set } = await loadSetDetail(await startTestApp(app.services), setId)
+
+        expect(set).toMatchObject({ status: 'calibrating', corners: CALIBRATION.corners })
+    })
+
+    it('keeps the decisions after a recalibration', async () => {
+        await analyzeSet(app, setId)
+        await confirmAllGoals(app, setId)
+
+        await saveCalibration(app, { ...CALIBRATION, setId })
+        await analyzeSet(app, setId)
+
+        expect(await loadSetDetail(app, setId)).toMatchObject({
+            set: { score: { A: 1, B: 1 } },
+            goals: [{ state: 'confirmed' }, { state: 'confirmed' }],
+        })
+    })
+
+    it('refuses a done set', async () => {
+        await expect(analyzeSet(app, await createDoneSet(app))).rejects.toMatchObject({
+            code: 'wrongSetStatus',
+        })
+    })
+})
+
+describe('suggestCalibration', () => {
+    beforeEach(() => {
+        const { viewSignature } = app.services.ballTracker.suggestion
+        return saveCalibration(app, { ...CALIBRATION, setId, corners: CORNERS, viewSignature })
+    })
+
+    it('offers the last corners for the same view', async () => {
+        expect((await suggestCalibration(app, { setId, tMs: 0 })).lastCorners).toEqual(CORNERS)
+    })
+
+    it('does not offer them for another view', async () => {
+        app.services.ballTracker.suggestion.viewSignature.reverse()
+
+        expect((await suggestCalibration(app, { setId, tMs: 0 })).lastCorners).toBeNull()
+    })
+})
+
+describe('carryOverDecisions', () => {
+    const range = { startMs: 0, endMs: 60_000 }
+    const candidate = goalFactory.build({ tMs: 10_400, state: 'pending', possessionId: 'new' })
+
+    it('links an edited goal to the possession of the matching candidate', () => {
+        const edited = goalFactory.build({ tMs: 10_000, team: 'B', isOwnGoal: true })
+
+        expect(carryOverDecisions([edited], [candidate], range)).toEqual([
+            { ...edited, possessionId: 'new' },
+        ])
+    })
+
+    it('keeps a rejection', () => {
+        const rejected = goalFactory.build({ tMs: 10_000, state: 'rejected' })
+
+        expect(carryOverDecisions([rejected], [candidate], range)).toMatchObject([
+            { state: 'rejected' },
+        ])
+    })
+
+    it('does not propose a goal that was added manually', () => {
+        const manual = goalFactory.build({ tMs: 11_000, source: 'manual', confidence: null })
+
+        expect(carryOverDecisions([manual], [candidate], range)).toEqual([manual])
+    })
+
+    it('keeps a confirmed goal that is no longer detected as a manual one', () => {
+        const confirmed = goalFactory.build({ tMs: 30_000, possessionId: 'old' })
+
+        expect(carryOverDecisions([confirmed], [candidate], range)).toEqual([
+            candidate,
+            { ...confirmed, source: 'manual', confidence: null, possessionId: null },
+        ])
+    })
+
+    it('drops a goal that was trimmed away', () => {
+        expect(carryOverDecisions([goalFactory.build({ tMs: 70_000 })], [], range)).toEqual([])
+    })
+})
