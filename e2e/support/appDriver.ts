@@ -79,6 +79,13 @@ export class AppDriver {
         return (await this.storage.listFiles(VIDEO_DIRECTORY)).map(entry => entry.name)
     }
 
+    /** Loses the videos behind the app's back, as a transfer to another phone does. */
+    async deleteVideoFiles(): Promise<void> {
+        for (const fileName of await this.listVideoFiles()) {
+            await this.storage.deleteFile(`${VIDEO_DIRECTORY}/${fileName}`)
+        }
+    }
+
     /** Taps `button`, and chooses `filePath` in the picker that opens. */
     async pickFile(button: Locator, filePath: string): Promise<void> {
         const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), button.click()])

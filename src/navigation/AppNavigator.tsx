@@ -5,6 +5,10 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 import { CaptureScreen } from '@/screens/sets/CaptureScreen'
 import { EditSetScreen } from '@/screens/sets/EditSetScreen'
 import { FilmingGuideScreen } from '@/screens/sets/FilmingGuideScreen'
+import { AnalysisScreen } from '@/screens/sets/AnalysisScreen'
+import { CalibrationScreen } from '@/screens/sets/CalibrationScreen'
+import { EditSetScreen } from '@/screens/sets/EditSetScreen'
+import { GoalReviewScreen } from '@/screens/sets/GoalReviewScreen'
 import { NewSetScreen } from '@/screens/sets/NewSetScreen'
 import { SetReportScreen } from '@/screens/sets/SetReportScreen'
 import type { RootStackParamList } from './routes'
@@ -12,6 +16,9 @@ import { TabNavigator } from './TabNavigator'
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
 type RootStack = typeof Stack
+
+/** On screens with handles or a scrubber, only a swipe from the edge goes back. */
+const EDGE_SWIPE = { fullScreenGestureEnabled: false }
 
 declare module '@react-navigation/core' {
     /** Types `useNavigation()` everywhere. */
@@ -33,6 +40,9 @@ export function AppNavigator(): JSX.Element {
             />
             <Stack.Screen name="FilmingGuide" component={FilmingGuideScreen} />
             <Stack.Screen name="EditSet" component={EditSetScreen} />
+            <Stack.Screen name="Calibration" component={CalibrationScreen} options={EDGE_SWIPE} />
+            <Stack.Screen name="Analysis" component={AnalysisScreen} options={EDGE_SWIPE} />
+            <Stack.Screen name="GoalReview" component={GoalReviewScreen} options={EDGE_SWIPE} />
             <Stack.Screen name="SetReport" component={SetReportScreen} />
         </Stack.Navigator>
     )

@@ -55,3 +55,17 @@ export function orderCornersClockwise(corners: Corners): Corners {
 export function swapGoals([first, second, third, fourth]: Corners): Corners {
     return [third, fourth, first, second]
 }
+
+/** Moves the goals to the other two edges, for an outline whose long axis is wrong. */
+export function turnCorners([first, second, third, fourth]: Corners): Corners {
+    return [second, third, fourth, first]
+}
+
+/** Returns `corners` with each team's goal at the end of the table where `reference` has it. */
+export function alignGoals(corners: Corners, reference: Corners): Corners {
+    const [direction, referenceDirection] = [corners, reference].map(
+        outline => listEdges(outline)[0],
+    )
+    const isAligned = direction.x * referenceDirection.x + direction.y * referenceDirection.y >= 0
+    return isAligned ? corners : swapGoals(corners)
+}

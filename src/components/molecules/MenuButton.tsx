@@ -16,11 +16,17 @@ export interface MenuItem {
 export interface MenuButtonProps {
     title: string
     items: MenuItem[]
+    onOpen?: () => void
 }
 
 /** The overflow button and the sheet of actions that it opens. */
-export function MenuButton({ title, items }: MenuButtonProps): JSX.Element {
+export function MenuButton({ title, items, onOpen }: MenuButtonProps): JSX.Element {
     const menu = useToggle()
+
+    function openMenu(): void {
+        onOpen?.()
+        menu.open()
+    }
 
     function selectItem(item: MenuItem): void {
         menu.close()
@@ -29,7 +35,7 @@ export function MenuButton({ title, items }: MenuButtonProps): JSX.Element {
 
     return (
         <>
-            <IconButton icon="dots-vertical" label="More actions" onPress={menu.open} />
+            <IconButton icon="dots-vertical" label="More actions" onPress={openMenu} />
             {menu.isOpen && (
                 <Sheet title={title} onDismiss={menu.close}>
                     {items.map(item => (

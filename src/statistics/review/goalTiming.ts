@@ -1,4 +1,5 @@
 import type { Goal, TimeRange } from '@/types'
+import type { UnexplainedRestart } from './scoreCheck'
 
 const CLIP_LEAD_MS = 5000
 const CLIP_TAIL_MS = 2000
@@ -32,4 +33,13 @@ export function findNearbyGoal(
             state !== 'rejected' &&
             Math.abs(tMs - goal.tMs) <= DUPLICATE_WINDOW_MS,
     )
+}
+
+/** Like a goal's clip, but it runs on towards the restart, since the goal's time is a guess. */
+export function getRestartClip(
+    { goalMs, restartMs }: Pick<UnexplainedRestart, 'goalMs' | 'restartMs'>,
+    bounds: TimeRange,
+): TimeRange {
+    const lastMs = Math.min(restartMs, goalMs + CLIP_LEAD_MS)
+    return { ...getGoalClip(goalMs, bounds), endMs: getGoalClip(lastMs, bounds).endMs }
 }

@@ -1,4 +1,3 @@
 export * from './goalTiming'
-export * from './lineupChanges'
 export * from './scoreCheck'
 export * from './splitSuggestions'

@@ -12,22 +12,26 @@ export interface SetVideo extends Recording {
     isMissing: boolean
     /** The number of unfinished sets that need the file, this one included. */
     setCount: number
+    /** The unfinished set of this file that follows this one, or else its first other one. */
+    nextSetId: string | null
 }
 
 /** Returns null for a done set. */
 export async function loadSetVideo(
     { services: { files }, repositories: { recordings, sets } }: AppContext,
-    { recordingId }: GameSet,
+    { id, recordingId }: GameSet,
 ): Promise<SetVideo | null> {
     if (recordingId === null) return null
     const recording = await requireRecord(recordings, recordingId)
     const path = getVideoPath(files, recording.fileName)
+    const setIds = await sets.listIds({ recordingId })
     return {
         ...recording,
         path,
         uri: files.getDisplayUri(path),
         isMissing: !(await files.hasFile(path)),
-        setCount: (await sets.listIds({ recordingId })).length,
+        setCount: setIds.length,
+        nextSetId: setIds.length > 1 ? setIds[(setIds.indexOf(id) + 1) % setIds.length] : null,
     }
 }
 

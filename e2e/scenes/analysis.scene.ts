@@ -1,0 +1,19 @@
+import { getButton, openSampleSet } from '../support/review'
+import { expect, scene } from '../support/scene'
+
+scene('analysis in progress', async ({ app, page, capture }) => {
+    await openSampleSet(app, 'analyzing', { loopCount: 4 })
+    await getButton(page, 'Analyze').click()
+    await expect(page.getByText(/^[3-9]\d%$/)).toBeVisible({ timeout: 120_000 })
+    // Pausing holds the progress still while every size is captured.
+    await app.updateDevice({ isForeground: false })
+    await capture('analysis-paused')
+})
+
+scene('analysis failed', async ({ app, page, capture }) => {
+    await openSampleSet(app, 'failed')
+    await capture('analysis-failed')
+    await page.getByRole('button', { name: 'Tap the ball and analyze again' }).click()
+    await getButton(page, 'Mark the ball').click()
+    await capture('analysis-ball-hint')
+})

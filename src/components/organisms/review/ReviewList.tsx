@@ -1,0 +1,82 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useEffect, useRef, useState, type JSX } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+import { Notice } from '@/components/molecules/Notice'
+import type { ReviewItem } from '@/hooks/review/reviewItems'
+import type { Review } from '@/hooks/review/useReview'
+import { useMeasuredSize } from '@/hooks/useMeasuredSize'
+import { SPACING } from '@/theme'
+import { ReviewListItem } from './ReviewListItem'
+
+/** In dp at the normal font size. A narrower row has no room for two labeled buttons. */
+const MIN_LABELED_WIDTH = 350
+/** From 0 (top) to 1. It keeps the goal before the selected one in view. */
+const SELECTED_VIEW_POSITION = 0.5
+
+export interface ReviewListProps {
+    review: Review
+}
+
+/** The goals and other review items. It keeps the selected one in view. */
+export function ReviewList({ review }: ReviewListProps): JSX.Element {
+    const { items, selection, detail, statistics } = review
+    const listRef = useRef<FlashListRef<ReviewItem>>(null)
+    const [{ width }, handleLayout] = useMeasuredSize()
+    const [isLoaded, setIsLoaded] = useState(false)
+    const isCompact = width / useWindowDimensions().fontScale < MIN_LABELED_WIDTH
+    const isAnimated = !useReducedMotion()
+    const selectedIndex = items.findIndex(({ key }) => key === selection.selectedKey)
+
+    useEffect(() => {
+        if (!isLoaded || selectedIndex < 0) return
+        // The selected row grows, and the list measures it in the next frame.
+        const frameId = requestAnimationFrame(() => {
+            void listRef.current?.scrollToIndex({
+                index: selectedIndex,
+                viewPosition: SELECTED_VIEW_POSITION,
+                animated: isAnimated,
+            })
+        })
+        return () => cancelAnimationFrame(frameId)
+    }, [isLoaded, selectedIndex, isAnimated])
+
+    const emptyNotice = (
+        <View style={styles.item}>
+            <Notice
+                icon="playlist-plus"
+                tone="link"
+                title={statistics.isTracked ? 'No goals found' : 'No goals yet'}
+                message="Play the video, and tap Add goal whenever a team scores."
+            />
+        </View>
+    )
+    return (
+        <View
+            onLayout={handleLayout}
+            style={[styles.list, selection.isAdvancing && styles.untouchable]}
+        >
+            <FlashList
+                ref={listRef}
+                testID="review-list"
+                data={items}
+                keyExtractor={item => item.key}
+                getItemType={item => item.kind}
+                maintainVisibleContentPosition={{ disabled: true }}
+                onLoad={() => setIsLoaded(true)}
+                ListHeaderComponent={detail.goals.length === 0 ? emptyNotice : null}
+                renderItem={({ item }) => (
+                    <View style={styles.item}>
+                        <ReviewListItem item={item} review={review} isCompact={isCompact} />
+                    </View>
+                )}
+            />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    list: { flex: 1 },
+    untouchable: { pointerEvents: 'none' },
+    item: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+})

@@ -1,0 +1,83 @@
+import partition from 'lodash/partition'
+import { useState, type JSX } from 'react'
+import { View } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
+import { Button } from '@/components/atoms/Button'
+import { Divider } from '@/components/atoms/Divider'
+import { Row } from '@/components/atoms/Row'
+import { ChipGroup } from '@/components/molecules/ChipGroup'
+import { Dialog } from '@/components/molecules/Dialog'
+import type { Split } from '@/hooks/review/useSplit'
+import { countScore } from '@/statistics'
+import type { SetRecord } from '@/types'
+import { formatVideoTime } from '@/utils/formatTime'
+import { TeamScore } from './TeamScore'
+
+const SIDE_QUESTION = 'Did the teams change sides?'
+const SIDE_OPTIONS = [
+    { value: false, label: 'No' },
+    { value: true, label: 'Yes' },
+]
+
+export interface SplitDialogProps {
+    record: SetRecord
+    atMs: number
+    split: Split
+}
+
+export function SplitDialog({
+    record: { set, goals },
+    atMs,
+    split,
+}: SplitDialogProps): JSX.Element {
+    // No default: a wrong answer would credit the second set to the wrong players.
+    const [hasChangedSides, setHasChangedSides] = useState<boolean | null>(null)
+    const [goalsBefore, goalsAfter] = partition(goals, goal => goal.tMs < atMs)
+    const parts = [
+        { name: 'First set', startMs: set.startMs, endMs: atMs, goals: goalsBefore },
+        { name: 'Second set', startMs: atMs, endMs: set.endMs, goals: goalsAfter },
+    ]
+    return (
+        <Dialog
+            title={`Split at ${formatVideoTime(atMs)}?`}
+            message="Both parts become sets of one match. They cannot be joined again."
+            onDismiss={split.cancel}
+            actions={
+                <>
+                    <Button variant="text" label="Cancel" onPress={split.cancel} />
+                    <Button
+                        label="Split"
+                        isDisabled={hasChangedSides === null}
+                        onPress={() => split.confirm(atMs, hasChangedSides === true)}
+                    />
+                </>
+            }
+        >
+            {parts.map(part => (
+                <Row key={part.name} accessible isSpread>
+                    <View>
+                        <AppText variant="bodyStrong">{part.name}</AppText>
+                        <AppText variant="caption" tone="muted">
+                            {`${formatVideoTime(part.startMs)}–${formatVideoTime(part.endMs)}`}
+                        </AppText>
+                    </View>
+                    <TeamScore
+                        teams={set.teams}
+                        score={countScore(part.goals, { includePending: true })}
+                    />
+                </Row>
+            ))}
+            <Divider />
+            <View>
+                <AppText variant="bodyStrong">{SIDE_QUESTION}</AppText>
+                <ChipGroup
+                    label={SIDE_QUESTION}
+                    isSegmented
+                    options={SIDE_OPTIONS}
+                    value={hasChangedSides}
+                    onChange={setHasChangedSides}
+                />
+            </View>
+        </Dialog>
+    )
+}

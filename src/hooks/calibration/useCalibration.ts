@@ -1,0 +1,66 @@
+import pick from 'lodash/pick'
+import { orderCornersClockwise, validateCorners, type CornerValidity } from '@/analysis'
+import { useAction, type Action } from '@/hooks/useAction'
+import { useReplaceScreen } from '@/hooks/useReplaceScreen'
+import type { SetVideo } from '@/services/data/recordings/loadSetVideo'
+import { useSaveCalibrationMutation } from '@/store'
+import type { GameSet, TimeRange } from '@/types'
+import { useCornerDraft, type CornerDraft } from './useCornerDraft'
+import { useLivePoints } from './useLivePoints'
+import type { DraggablePoints } from './usePointDrag'
+import { useStillFrame, type StillFrame } from './useStillFrame'
+import { useTrim, type Trim } from './useTrim'
+
+export interface CalibrationState {
+    set: GameSet
+    aspectRatio: number
+    /** The part of the video that the set may cover. */
+    bounds: TimeRange
+    frame: StillFrame
+    trim: Trim
+    draft: CornerDraft
+    handles: DraggablePoints
+    validity: CornerValidity
+    canAnalyze: boolean
+    analyze: Action<[]>
+}
+
+/** All state of the Calibration screen. It lives above the layouts, so a rotation keeps it. */
+export function useCalibration(set: GameSet, video: SetVideo): CalibrationState {
+    const replaceScreen = useReplaceScreen()
+    const [saveCalibration] = useSaveCalibrationMutation()
+    const aspectRatio = video.widthPx / video.heightPx
+    // A part of a split video must not grow into its neighbors.
+    const bounds =
+        video.setCount > 1 ? pick(set, 'startMs', 'endMs') : { startMs: 0, endMs: video.durationMs }
+    const frame = useStillFrame(set.id, bounds, set.calibrationMs)
+    const trim = useTrim(set, bounds)
+    const draft = useCornerDraft(set, frame.frameMs)
+    const livePoints = useLivePoints(draft.corners)
+    const validity = validateCorners(draft.corners, aspectRatio)
+
+    const analyze = useAction(async () => {
+        await saveCalibration({
+            ...trim.range,
+            setId: set.id,
+            corners: orderCornersClockwise(draft.corners),
+            calibrationMs: frame.frameMs,
+            ballHint: set.ballHint,
+            viewSignature: draft.viewSignature,
+        }).unwrap()
+        replaceScreen('Analysis', set.id)
+    })
+
+    return {
+        set,
+        aspectRatio,
+        bounds,
+        frame,
+        trim,
+        draft,
+        handles: { livePoints, movePoint: draft.moveCorner },
+        validity,
+        canAnalyze: validity === 'ok' && draft.source !== 'searching' && frame.uri !== undefined,
+        analyze,
+    }
+}

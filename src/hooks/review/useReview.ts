@@ -1,0 +1,47 @@
+import { useMemo } from 'react'
+import type { SetVideo } from '@/services/data/recordings/loadSetVideo'
+import type { SetDetail } from '@/services/data/sets/loadSetDetail'
+import { deriveSetStatistics, type SetStatistics } from '@/statistics'
+import { listReviewItems, type ReviewItem } from './reviewItems'
+import { useGoalActions, type GoalActions } from './useGoalActions'
+import { useLineupActions, type LineupActions } from './useLineupActions'
+import { useReviewSelection, type ReviewSelection } from './useReviewSelection'
+import { useSplit, type Split } from './useSplit'
+
+export interface Review {
+    detail: SetDetail
+    video: SetVideo
+    /** Provisional: pending goals count. */
+    statistics: SetStatistics
+    pendingCount: number
+    items: ReviewItem[]
+    selection: ReviewSelection
+    goalActions: GoalActions
+    lineupActions: LineupActions
+    split: Split
+}
+
+/** All state of the Goal review screen. It lives above the layout, so a rotation keeps it. */
+export function useReview(detail: SetDetail, video: SetVideo): Review {
+    const selection = useReviewSelection(detail, video.fps)
+    const { playback, dismissedKeys } = selection
+    const statistics = useMemo(
+        () => deriveSetStatistics(detail, { includePending: true }),
+        [detail],
+    )
+    const items = useMemo(
+        () => listReviewItems(detail, statistics, dismissedKeys),
+        [detail, statistics, dismissedKeys],
+    )
+    return {
+        detail,
+        video,
+        statistics,
+        pendingCount: detail.goals.filter(goal => goal.state === 'pending').length,
+        items,
+        selection,
+        goalActions: useGoalActions(detail, selection),
+        lineupActions: useLineupActions(detail.set, playback.clock),
+        split: useSplit(detail.set, playback),
+    }
+}

@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react'
+import { usePlayback, type Playback } from '@/hooks/playback/usePlayback'
+import {
+    findNextPendingGoal,
+    getGoalClip,
+    getRestartClip,
+    type UnexplainedRestart,
+} from '@/statistics/review'
+import type { Goal, SetRecord } from '@/types'
+import { listOpenRestarts } from './reviewItems'
+
+/** Covers a double tap, whose second tap would land on the row that has moved under the finger. */
+const INPUT_LOCK_MS = 400
+
+export interface ReviewSelection {
+    playback: Playback
+    /** The key of the highlighted list item. */
+    selectedKey: string | null
+    /** The suggestions and restarts that the user has waved off. */
+    dismissedKeys: readonly string[]
+    /** The list has just moved on, and takes no touches. */
+    isAdvancing: boolean
+    highlightItem: (key: string) => void
+    playGoal: (goal: Goal) => void
+    playRestart: (restart: UnexplainedRestart) => void
+    /** Plays the next pending goal, or else the first restart to check, given the saved `goals`. */
+    advanceFrom: (decidedGoal: Goal, goals: Goal[]) => void
+    dismissItem: (key: string) => void
+}
+
+/** Which item of the review is selected, and the playback that shows it. */
+export function useReviewSelection(record: SetRecord, fps: number): ReviewSelection {
+    const { set, possessions } = record
+    const [firstGoal] = useState(() => record.goals.find(goal => goal.state === 'pending'))
+    const playback = usePlayback(set, fps, firstGoal ? getGoalClip(firstGoal.tMs, set) : null)
+    const [selectedKey, setSelectedKey] = useState(firstGoal?.id ?? null)
+    const [dismissedKeys, setDismissedKeys] = useState<string[]>([])
+    const [isAdvancing, setIsAdvancing] = useState(false)
+
+    useEffect(() => {
+        if (!isAdvancing) return
+        const timeoutId = setTimeout(() => setIsAdvancing(false), INPUT_LOCK_MS)
+        return () => clearTimeout(timeoutId)
+    }, [isAdvancing])
+
+    function playGoal(goal: Goal): void {
+        setSelectedKey(goal.id)
+        playback.playClip(getGoalClip(goal.tMs, set))
+    }
+
+    function playRestart(restart: UnexplainedRestart): void {
+        setSelectedKey(restart.id)
+        playback.playClip(getRestartClip(restart, set))
+    }
+
+    return {
+        playback,
+        selectedKey,
+        dismissedKeys,
+        isAdvancing,
+        highlightItem: setSelectedKey,
+        playGoal,
+        playRestart,
+        advanceFrom(decidedGoal, goals) {
+            const nextGoal = findNextPendingGoal(goals, decidedGoal)
+            const [restart] = listOpenRestarts({ possessions, goals }, dismissedKeys)
+            setIsAdvancing(true)
+            if (nextGoal) playGoal(nextGoal)
+            else if (restart) playRestart(restart)
+            else setSelectedKey(decidedGoal.id)
+        },
+        dismissItem(key) {
+            setIsAdvancing(true)
+            setDismissedKeys(keys => [...keys, key])
+        },
+    }
+}
