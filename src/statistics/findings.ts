@@ -91,6 +91,20 @@ function isSupported(evidence: Evidence | null): evidence is Evidence {
     return evidence !== null && evidence.strength >= MIN_STRENGTH
 }
 
+export function isSmallSample({ total }: Pick<Rate, 'total'>): boolean {
+    return total < MIN_FINDING_SAMPLE_COUNT
+}
+
+/** Whether `rate` exceeds `referenceRatio` by enough to support a finding. */
+export function isClearlyAbove(rate: Rate, referenceRatio: number): boolean {
+    return isSupported(testAbove(rate, referenceRatio))
+}
+
+/** Whether `rate` exceeds `comparedRate` by enough to support a finding. */
+export function isClearlyAhead(rate: Rate, comparedRate: Rate): boolean {
+    return isSupported(testAhead(rate, comparedRate))
+}
+
 /** Tests `getRate` against the opponent, and against the reference when neither team is ahead. */
 function testLevel(
     counts: Counts,

@@ -6,6 +6,7 @@ import { type CompetitionRepository, createCompetitionRepository } from './compe
 import { createEventRepository, type EventRepository } from './eventRepository'
 import { createPlayerRepository, type PlayerRepository } from './playerRepository'
 import { createRecordingRepository, type RecordingRepository } from './recordingRepository'
+import { createResultRepository, type ResultRepository } from './resultRepository'
 import { createSetRepository, type SetRepository } from './setRepository'
 import { createStatisticsRepository, type StatisticsRepository } from './statisticsRepository'
 import { createTrackRepository, type TrackRepository } from './trackRepository'
@@ -18,6 +19,7 @@ export interface Repositories {
     events: EventRepository
     tracks: TrackRepository
     statistics: StatisticsRepository
+    results: ResultRepository
     preferences: PreferenceRepository
     /** Runs the results of the repositories' `prepare` methods in order, as one transaction. */
     commit(writes: Write[]): Promise<void>
@@ -38,6 +40,7 @@ export function createRepositories(
         events: createEventRepository(database),
         tracks: createTrackRepository(database),
         statistics: createStatisticsRepository(database),
+        results: createResultRepository(database),
         preferences: createPreferenceRepository(keyValueStore),
         commit: writes => connection.executeBatch(writes.flat()),
         async compact() {

@@ -1,0 +1,9 @@
+import type { AppContext } from '../appContext'
+import { listCountedSets } from '../statistics/listCountedSets'
+import { createPlayerSet, type PlayerSet } from '@/statistics/profile'
+
+/** Returns the done sets of a player, who may be deleted, oldest first. */
+export async function listPlayerSets(context: AppContext, playerId: string): Promise<PlayerSet[]> {
+    const sets = await listCountedSets(context, { playerId })
+    return sets.map(set => createPlayerSet(set, playerId))
+}

@@ -1,0 +1,109 @@
+import {
+    OPPOSING_SIDE,
+    type GameSet,
+    type Lineup,
+    type SetFormat,
+    type Side,
+    type TeamSlot,
+} from '@/types'
+import type { IntervalStatistics } from '../counts/countIntervals'
+import { poolCounts } from '../counts/pooling'
+import type { ByRole, Counts } from '../counts/types'
+import { getIntervalLineup } from '../lineups'
+
+/** The goals of a player's team and of the opposing team. */
+export interface GoalBalance {
+    scored: number
+    conceded: number
+}
+
+/** A lineup interval in which the player was at the table. */
+export interface Appearance {
+    opponentIds: string[]
+    goals: GoalBalance
+    /** Only the rods that the player held. Empty in an untracked set. */
+    counts: Counts
+}
+
+/** A done set from the view of one of its players. */
+export interface PlayerSet {
+    id: string
+    recordedAt: number
+    format: SetFormat
+    team: TeamSlot
+    opposingTeam: TeamSlot
+    /** The final score, which in a relay includes the legs of the other players. */
+    score: GoalBalance
+    /** Empty for a relay that ended before the player's leg. */
+    appearances: Appearance[]
+}
+
+export interface SetWithIntervals extends Pick<
+    GameSet,
+    'id' | 'recordedAt' | 'format' | 'teams' | 'score'
+> {
+    intervals: readonly IntervalStatistics[]
+}
+
+function hasPlayer(lineup: Lineup, playerId: string): boolean {
+    return lineup.attackPlayerId === playerId || lineup.defensePlayerId === playerId
+}
+
+function selectHeldRods(counts: ByRole<Counts>, lineup: Lineup, playerId: string): Counts {
+    if (lineup.attackPlayerId === lineup.defensePlayerId) {
+        return { ...counts.attack, ...counts.defense }
+    }
+    return lineup.attackPlayerId === playerId ? counts.attack : counts.defense
+}
+
+function getGoalBalance(score: GameSet['score'], side: Side): GoalBalance {
+    return { scored: score[side], conceded: score[OPPOSING_SIDE[side]] }
+}
+
+/** `playerId` must be in one of the lineups of `set`. */
+export function createPlayerSet(set: SetWithIntervals, playerId: string): PlayerSet {
+    const side = set.teams.A.segments.some(lineup => hasPlayer(lineup, playerId)) ? 'A' : 'B'
+    const opposingSide = OPPOSING_SIDE[side]
+    const appearances: Appearance[] = []
+    for (const interval of set.intervals) {
+        const lineup = getIntervalLineup(set, interval, side)
+        if (hasPlayer(lineup, playerId)) {
+            const { attackPlayerId, defensePlayerId } = getIntervalLineup(
+                set,
+                interval,
+                opposingSide,
+            )
+            appearances.push({
+                opponentIds:
+                    attackPlayerId === defensePlayerId
+                        ? [attackPlayerId]
+                        : [attackPlayerId, defensePlayerId],
+                goals: getGoalBalance(interval.score, side),
+                counts: selectHeldRods(interval.counts[side], lineup, playerId),
+            })
+        }
+    }
+    return {
+        id: set.id,
+        recordedAt: set.recordedAt,
+        format: set.format,
+        team: set.teams[side],
+        opposingTeam: set.teams[opposingSide],
+        score: getGoalBalance(set.score, side),
+        appearances,
+    }
+}
+
+/** Reduces each set to the appearances that `isSelected` accepts, and drops a set without any. */
+export function selectAppearances(
+    sets: readonly PlayerSet[],
+    isSelected: (appearance: Appearance) => boolean,
+): PlayerSet[] {
+    return sets
+        .map(set => ({ ...set, appearances: set.appearances.filter(isSelected) }))
+        .filter(set => set.appearances.length > 0)
+}
+
+export function poolPlayerCounts(sets: readonly PlayerSet[]): Counts {
+    return poolCounts(sets.flatMap(set => set.appearances.map(({ counts }) => counts)))
+}

@@ -1,0 +1,21 @@
+import { isClearlyAhead, isSmallSample } from '../findings'
+import type { Rate } from '../summaries/rates'
+
+export interface RateChange {
+    /** The difference of the two rounded percentages, so that it matches the figures shown. */
+    points: number
+    /** `unclear` when chance can explain the difference. */
+    direction: 'up' | 'down' | 'unclear'
+}
+
+function getPercentage({ count, total }: Rate): number {
+    return Math.round((100 * count) / total)
+}
+
+/** Returns null if either rate is a small sample. */
+export function compareRates(rate: Rate, baseline: Rate): RateChange | null {
+    if (isSmallSample(rate) || isSmallSample(baseline)) return null
+    const points = getPercentage(rate) - getPercentage(baseline)
+    if (isClearlyAhead(rate, baseline)) return { points, direction: 'up' }
+    return { points, direction: isClearlyAhead(baseline, rate) ? 'down' : 'unclear' }
+}

@@ -1,0 +1,52 @@
+import sortBy from 'lodash/sortBy'
+import sumBy from 'lodash/sumBy'
+import {
+    GOAL_PARTS,
+    PASS_ROUTES,
+    type Counts,
+    type GoalPart,
+    type PassRoute,
+} from '../counts/types'
+import { isClearlyAbove } from '../findings'
+import { summarizeAttack } from '../summaries/attack'
+import { summarizeMidfield } from '../summaries/midfield'
+import type { Rate } from '../summaries/rates'
+import { summarizeTempo, type TempoSummary } from '../summaries/tempo'
+
+/** How a player's attempts divide between some options. */
+export interface Habit<Option extends string> {
+    /** `rate` is the option's successes of its attempts. */
+    options: { name: Option; rate: Rate }[]
+    total: number
+    /** Null unless one option leads, and clearly exceeds an even share. */
+    favorite: Option | null
+}
+
+export interface Scouting {
+    shots: Habit<GoalPart>
+    passes: Habit<PassRoute>
+    shotTempo: TempoSummary
+    passTempo: TempoSummary
+}
+
+function findHabit<Option extends string>(
+    names: readonly Option[],
+    rates: Record<Option, Rate>,
+): Habit<Option> {
+    const options = names.map(name => ({ name, rate: rates[name] }))
+    const total = sumBy(options, ({ rate }) => rate.total)
+    const [first, second] = sortBy(options, ({ rate }) => -rate.total)
+    const isFavorite =
+        first.rate.total > second.rate.total &&
+        isClearlyAbove({ count: first.rate.total, total }, 1 / names.length)
+    return { options, total, favorite: isFavorite ? first.name : null }
+}
+
+export function buildScouting(counts: Counts): Scouting {
+    return {
+        shots: findHabit(GOAL_PARTS, summarizeAttack(counts).goalParts),
+        passes: findHabit(PASS_ROUTES, summarizeMidfield(counts).routes),
+        shotTempo: summarizeTempo(counts, 'attackShots'),
+        passTempo: summarizeTempo(counts, 'midfieldPasses'),
+    }
+}
