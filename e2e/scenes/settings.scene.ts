@@ -1,0 +1,36 @@
+import { expect, scene } from '../support/scene'
+import { createBackup, openSettings, pickBackup } from '../support/settings'
+
+scene('settings of a fresh install', async ({ app, page, capture }) => {
+    await app.start()
+    await openSettings(page)
+    await capture('settings-empty')
+
+    await pickBackup(app, 'package.json')
+    await expect(page.getByText('Cannot restore this file')).toBeVisible()
+    await capture('settings-restore-refused')
+    await page.getByRole('button', { name: 'OK' }).click()
+
+    await page.getByRole('button', { name: 'Licenses' }).click()
+    await capture('licenses')
+    await page.getByRole('button', { name: 'Barlow' }).click()
+    await capture('license-text')
+})
+
+scene('settings with the sample season', async ({ app, page, capture }) => {
+    await app.loadSampleSeason()
+    await app.loadSampleSet('review')
+    await app.start()
+    await openSettings(page)
+    const backupPath = await createBackup(page)
+    await capture('settings')
+    await capture('settings-end', () => page.getByText('Licenses').scrollIntoViewIfNeeded())
+
+    await page.getByRole('button', { name: 'Delete all data' }).click()
+    await capture('settings-delete-all')
+    await page.getByRole('button', { name: 'Delete all', exact: true }).click()
+
+    await pickBackup(app, backupPath)
+    await expect(page.getByText('Restore this backup?')).toBeVisible()
+    await capture('settings-restore')
+})
