@@ -5,7 +5,16 @@ import { createAppContext } from '@/services/data/appContext'
 import { listOrphanedVideos } from '@/services/data/recordings/listOrphanedVideos'
 import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
 
-async function describeSet(app: TestApp, setId: string): Promise<object> {
+interface StoredState {
+    sets: Record<string, unknown>[]
+    playerCount: number
+    competitionCount: number
+    videoCount: number
+    orphanCount: number
+    fileCount: number
+}
+
+async function describeSet(app: TestApp, setId: string): Promise<Record<string, unknown>> {
     const { set, goals, possessions, video, setNumber } = await loadSetDetail(app, setId)
     const { status, startMs, endMs, score, teams } = set
     return {
@@ -24,7 +33,7 @@ async function describeSet(app: TestApp, setId: string): Promise<object> {
 }
 
 /** Restarts the app and describes what it holds, without ids and dates, which differ between runs. */
-async function describeAfterRestart(stoppedApp: TestApp) {
+async function describeAfterRestart(stoppedApp: TestApp): Promise<StoredState> {
     const app = await startTestApp(stoppedApp.services)
     const { sets, players, competitions } = app.repositories
     return {
@@ -37,9 +46,19 @@ async function describeAfterRestart(stoppedApp: TestApp) {
     }
 }
 
+/** The states between `before` and the result from which the user can continue. */
+function listResumableStates(scenarioName: string, before: StoredState): StoredState[] {
+    if (scenarioName === 'import') {
+        return [{ ...before, videoCount: 1, orphanCount: 1, fileCount: 1 }]
+    }
+    return scenarioName.startsWith('analysis')
+        ? [{ ...before, sets: [{ ...before.sets[0], status: 'analyzing' }] }]
+        : []
+}
+
 describe.each(Object.entries(SCENARIOS))('%s', (name, arrange) => {
-    let before: Awaited<ReturnType<typeof describeAfterRestart>>
-    let after: typeof before
+    let before: StoredState
+    let after: StoredState
 
     beforeAll(async () => {
         const app = await startTestApp()
@@ -69,15 +88,14 @@ describe.each(Object.entries(SCENARIOS))('%s', (name, arrange) => {
     it('reports a failure at any step if, and only if, it changed nothing', async () => {
         const runs = await runWithFaults('failure')
 
+        expect(runs.map(run => run.status)).toContain('rejected')
         expect(runs).toEqual(
             runs.map(run => ({ ...run, state: run.status === 'fulfilled' ? after : before })),
         )
     })
 
     it('takes effect wholly or not at all when the app is killed at any step', async () => {
-        // A copied video that has no set yet is offered back to the user.
-        const recoverable = { ...before, videoCount: 1, orphanCount: 1, fileCount: 1 }
-        const expectedStates = name === 'import' ? [before, recoverable, after] : [before, after]
+        const expectedStates = [before, ...listResumableStates(name, before), after]
 
         const states = (await runWithFaults('kill')).map(run => run.state)
 

@@ -15,7 +15,7 @@ export interface DeleteAllDialogProps {
 
 function describeRecovery(lastBackupAt: number | null): string {
     return lastBackupAt === null
-        ? 'You have no backup, so nothing can be brought back.'
+        ? 'You have not backed up this phone. This cannot be undone.'
         : `Only what is in your backup from ${formatDate(lastBackupAt)} can be brought back.`
 }
 
