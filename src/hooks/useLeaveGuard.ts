@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP']
 
@@ -8,6 +8,8 @@ export interface LeaveGuard {
     isAsking: boolean
     leave: () => void
     stay: () => void
+    /** For leaving after a save. */
+    goBackWithoutAsking: () => void
 }
 
 /**
@@ -17,9 +19,10 @@ export interface LeaveGuard {
 export function useLeaveGuard(isEnabled: boolean): LeaveGuard {
     const navigation = useNavigation()
     const [heldAction, setHeldAction] = useState<NavigationAction | null>(null)
+    const isReleased = useRef(false)
 
     usePreventRemove(isEnabled, ({ data: { action } }) => {
-        if (BACK_ACTION_TYPES.includes(action.type)) setHeldAction(action)
+        if (BACK_ACTION_TYPES.includes(action.type) && !isReleased.current) setHeldAction(action)
         else navigation.dispatch(action)
     })
 
@@ -28,5 +31,15 @@ export function useLeaveGuard(isEnabled: boolean): LeaveGuard {
         if (heldAction) navigation.dispatch(heldAction)
     }
 
-    return { isAsking: heldAction !== null, leave, stay: () => setHeldAction(null) }
+    function goBackWithoutAsking(): void {
+        isReleased.current = true
+        navigation.goBack()
+    }
+
+    return {
+        isAsking: heldAction !== null,
+        leave,
+        stay: () => setHeldAction(null),
+        goBackWithoutAsking,
+    }
 }

@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { JSX } from 'react'
+import { EditCompetitionScreen } from '@/screens/competitions/EditCompetitionScreen'
+import { MatchScreen } from '@/screens/competitions/MatchScreen'
+import { MatchSetsScreen } from '@/screens/competitions/MatchSetsScreen'
+import { TournamentMatchesScreen } from '@/screens/competitions/TournamentMatchesScreen'
+import { TournamentScreen } from '@/screens/competitions/TournamentScreen'
 import { LicensesScreen } from '@/screens/settings/LicensesScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 import { AnalysisScreen } from '@/screens/sets/AnalysisScreen'
@@ -42,6 +47,11 @@ export function AppNavigator(): JSX.Element {
             <Stack.Screen name="Calibration" component={CalibrationScreen} options={EDGE_SWIPE} />
             <Stack.Screen name="Analysis" component={AnalysisScreen} options={EDGE_SWIPE} />
             <Stack.Screen name="GoalReview" component={GoalReviewScreen} options={EDGE_SWIPE} />
+            <Stack.Screen name="EditCompetition" component={EditCompetitionScreen} />
+            <Stack.Screen name="Match" component={MatchScreen} />
+            <Stack.Screen name="MatchSets" component={MatchSetsScreen} />
+            <Stack.Screen name="TournamentMatches" component={TournamentMatchesScreen} />
+            <Stack.Screen name="Tournament" component={TournamentScreen} />
             <Stack.Screen name="SetReport" component={SetReportScreen} />
         </Stack.Navigator>
     )

@@ -6,6 +6,7 @@ import type { JSX } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, type IconName } from '@/components/atoms/Icon'
 import { useLayout } from '@/hooks/useLayout'
+import { MatchesScreen } from '@/screens/competitions/MatchesScreen'
 import { HomeScreen } from '@/screens/sets/HomeScreen'
 import { SPACING, TOUCH_TARGET, TYPE_SCALE, useTheme } from '@/theme'
 import type { TabParamList } from './routes'
@@ -50,6 +51,7 @@ export function TabNavigator(): JSX.Element {
             })}
         >
             <Tab.Screen name="Sets" component={HomeScreen} />
+            <Tab.Screen name="Matches" component={MatchesScreen} />
         </Tab.Navigator>
     )
 }

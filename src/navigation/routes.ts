@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { SetSetup } from '@/types'
+import type { CompetitionDraft, SetSetup } from '@/types'
 
 export type TabParamList = {
     Sets: undefined
@@ -27,6 +27,9 @@ export type RootStackParamList = {
     EditSet: { setId: string }
     Match: { competitionId: string }
     Tournament: { competitionId: string }
+    EditCompetition: { competition: CompetitionDraft }
+    MatchSets: { competitionId: string }
+    TournamentMatches: { competitionId: string }
     PlayerProfile: { playerId: string }
     HeadToHead: { playerId: string; opponentId: string }
     Settings: undefined

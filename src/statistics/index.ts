@@ -1,3 +1,5 @@
+export * from './competitions/matchResult'
+export * from './competitions/standings'
 export type { IntervalStatistics } from './counts/countIntervals'
 export { getRodCounts, poolCounts } from './counts/pooling'
 export { WALL_MARGIN_MM } from './counts/releaseGeometry'

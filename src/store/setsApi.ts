@@ -51,6 +51,7 @@ export const setsApi = api.injectEndpoints({
 export const {
     useListSetsQuery,
     useGetSetQuery,
+    useLazyGetSetQuery,
     useCreateSetMutation,
     useImportVideoMutation,
     useUpdateSetMutation,

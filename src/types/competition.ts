@@ -15,3 +15,6 @@ export interface Competition {
     date: number
     format: SetFormat
 }
+
+/** A competition in its form. It has no id until it is first saved. */
+export type CompetitionDraft = Omit<Competition, 'id'> & { id?: string }

@@ -1,4 +1,11 @@
-import type { ByRod, CameraPosition, GoalType, SetFormat, TeamColor } from '@/types'
+import type {
+    ByRod,
+    CameraPosition,
+    CompetitionKind,
+    GoalType,
+    SetFormat,
+    TeamColor,
+} from '@/types'
 
 export const UNKNOWN_PLAYER_NAME = 'Unknown player'
 
@@ -34,4 +41,9 @@ export const GOAL_TYPE_LABELS: Record<GoalType, string> = {
 export const CAMERA_POSITION_LABELS: Record<CameraPosition, string> = {
     overhead: 'Overhead',
     behindGoal: 'Behind a goal',
+}
+
+export const COMPETITION_KIND_LABELS: Record<CompetitionKind, string> = {
+    match: 'Match',
+    tournament: 'Tournament',
 }

@@ -4,7 +4,9 @@ import { UNKNOWN_PLAYER_NAME } from './labels'
 export interface PlayerNames {
     /** A deleted player reads as unknown. */
     getPlayerName(playerId: string): string
-    /** "Mara · Jonas", attacker first. */
+    /** "Mara · Jonas". */
+    joinPlayerNames(playerIds: readonly string[]): string
+    /** The attacker comes first. */
     getLineupName(lineup: Lineup): string
     /** Every player of the team once, in order of appearance. */
     getTeamName(team: Pick<TeamSlot, 'segments'>): string
@@ -18,11 +20,11 @@ export function listPlayerIds(lineups: readonly Lineup[]): string[] {
 export function createPlayerNames(players: readonly Player[]): PlayerNames {
     const namesById = new Map(players.map(({ id, name }) => [id, name]))
     const getPlayerName = (id: string): string => namesById.get(id) ?? UNKNOWN_PLAYER_NAME
-    const joinNames = (lineups: readonly Lineup[]): string =>
-        listPlayerIds(lineups).map(getPlayerName).join(' · ')
+    const joinPlayerNames = (ids: readonly string[]): string => ids.map(getPlayerName).join(' · ')
     return {
         getPlayerName,
-        getLineupName: lineup => joinNames([lineup]),
-        getTeamName: team => joinNames(team.segments),
+        joinPlayerNames,
+        getLineupName: lineup => joinPlayerNames(listPlayerIds([lineup])),
+        getTeamName: team => joinPlayerNames(listPlayerIds(team.segments)),
     }
 }

@@ -8,12 +8,12 @@ export interface PanesProps {
     second: ReactNode
 }
 
-/** Two groups of content: stacked when folded, on either side of the hinge when unfolded. */
+/** Two groups of content: stacked, or on either side of the hinge in a wide window. */
 export function Panes({ first, second }: PanesProps): JSX.Element {
-    const { isUnfolded } = useLayout()
-    const paneStyle = [styles.stack, isUnfolded && styles.pane]
+    const { hasPanes } = useLayout()
+    const paneStyle = [styles.stack, hasPanes && styles.pane]
     return (
-        <View style={isUnfolded ? styles.sideBySide : styles.stack}>
+        <View style={hasPanes ? styles.sideBySide : styles.stack}>
             <View style={paneStyle}>{first}</View>
             <View style={paneStyle}>{second}</View>
         </View>

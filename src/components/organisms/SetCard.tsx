@@ -1,13 +1,9 @@
 import type { JSX } from 'react'
-import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/atoms/AppText'
-import { Badge, type BadgeProps } from '@/components/atoms/Badge'
-import { Card } from '@/components/atoms/Card'
-import { Row } from '@/components/atoms/Row'
-import { getScoreResult, ScoreLine } from '@/components/molecules/ScoreLine'
+import type { BadgeProps } from '@/components/atoms/Badge'
+import { ScoreCard } from '@/components/molecules/ScoreCard'
+import { getScoreResult } from '@/components/molecules/ScoreLine'
 import { useOpenSet } from '@/hooks/useOpenSet'
-import { SPACING } from '@/theme'
-import { OPPOSING_SIDE, SIDES, type GameSet } from '@/types'
+import { OPPOSING_SIDE, SIDES, type GameSet, type Side } from '@/types'
 import { formatCount } from '@/utils/formatNumber'
 import type { PlayerNames } from '@/utils/playerNames'
 
@@ -16,6 +12,8 @@ export interface SetCardProps {
     /** The line above the teams, such as "20:41 · Club night · Set 3". */
     caption: string
     playerNames: PlayerNames
+    /** The order of the two lines. A match keeps each team on its line when sides change. */
+    sides?: readonly Side[]
 }
 
 function getStatusBadge({ status, pendingGoalCount }: SetCardProps['set']): BadgeProps {
@@ -39,12 +37,12 @@ function getStatusBadge({ status, pendingGoalCount }: SetCardProps['set']): Badg
 }
 
 /** Opens the set on the screen that continues it. */
-export function SetCard({ set, caption, playerNames }: SetCardProps): JSX.Element {
+export function SetCard({ set, caption, playerNames, sides = SIDES }: SetCardProps): JSX.Element {
     const openSet = useOpenSet()
     const badge = getStatusBadge(set)
     const isDone = set.status === 'done'
     const hasScore = isDone || set.status === 'review'
-    const lines = SIDES.map(side => ({
+    const lines = sides.map(side => ({
         name: playerNames.getTeamName(set.teams[side]),
         color: set.teams[side].color,
         score: hasScore ? set.score[side] : null,
@@ -52,28 +50,5 @@ export function SetCard({ set, caption, playerNames }: SetCardProps): JSX.Elemen
             ? getScoreResult(set.score[side], set.score[OPPOSING_SIDE[side]])
             : ('undecided' as const),
     }))
-    const teamsLabel = lines.map(({ name, score }) => `${name} ${score ?? ''}`.trim()).join(', ')
-    return (
-        <Card
-            accessibilityLabel={`${teamsLabel}. ${badge.label}. ${caption}`}
-            onPress={() => openSet(set)}
-            style={styles.card}
-        >
-            <Row style={styles.header}>
-                <AppText variant="caption" tone="muted" numberOfLines={2} style={styles.caption}>
-                    {caption}
-                </AppText>
-                <Badge {...badge} />
-            </Row>
-            {lines.map((line, index) => (
-                <ScoreLine key={SIDES[index]} {...line} />
-            ))}
-        </Card>
-    )
+    return <ScoreCard caption={caption} badge={badge} lines={lines} onPress={() => openSet(set)} />
 }
-
-const styles = StyleSheet.create({
-    card: { gap: SPACING.xs, paddingVertical: SPACING.md },
-    header: { marginBottom: SPACING.xs },
-    caption: { flex: 1 },
-})

@@ -25,8 +25,8 @@ function getCaption({ recordedAt, matchName, setNumber, format }: SetListItem): 
 
 export function SetList({ sets }: SetListProps): JSX.Element {
     const playerNames = usePlayerNames()
-    const { isUnfolded, isLandscape } = useLayout()
-    const columnCount = isUnfolded || isLandscape ? 2 : 1
+    const { isUnfolded, hasPanes } = useLayout()
+    const columnCount = hasPanes ? 2 : 1
     const rows = useMemo(() => groupIntoDayRows(sets, columnCount), [sets, columnCount])
 
     function renderRow({ item: row }: { item: DayRow<SetListItem> }): JSX.Element {

@@ -1,5 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native'
-import { useEffect, useState, type JSX } from 'react'
+import { useState, type JSX } from 'react'
 import { Button } from '@/components/atoms/Button'
 import { BottomBar } from '@/components/molecules/BottomBar'
 import { DateField } from '@/components/molecules/DateField'
@@ -14,7 +13,7 @@ import { useSetupForm } from '@/hooks/useSetupForm'
 import { useUpdateSetMutation } from '@/store'
 import type { SetRecord, SetSetup } from '@/types'
 import { listLineupMoments } from '@/utils/lineupMoments'
-import { extractSetup } from '@/utils/setupEditing'
+import { changeFormat, extractSetup } from '@/utils/setupEditing'
 import { FormatField } from './FormatField'
 import { LineupChangesField } from './LineupChangesField'
 import { MatchField } from './MatchField'
@@ -26,30 +25,31 @@ export interface EditSetFormProps {
 
 export function EditSetForm({ record }: EditSetFormProps): JSX.Element {
     const { set } = record
-    const navigation = useNavigation()
-    const { isUnfolded } = useLayout()
+    const { hasPanes } = useLayout()
     const form = useSetupForm(extractSetup(set))
     const [recordedAt, setRecordedAt] = useState(set.recordedAt)
-    const [updateSet, { isSuccess: isSaved }] = useUpdateSetMutation()
-    const guard = useLeaveGuard(!isSaved && (form.isDirty || recordedAt !== set.recordedAt))
-    const save = useAction((setup: SetSetup) =>
-        updateSet({ setId: set.id, ...setup, recordedAt }).unwrap(),
-    )
-    // Leaves in an effect, which runs after the guard has been turned off.
-    useEffect(() => {
-        if (isSaved) navigation.dispatch(StackActions.pop())
-    }, [isSaved, navigation])
+    const [updateSet] = useUpdateSetMutation()
+    const guard = useLeaveGuard(form.isDirty || recordedAt !== set.recordedAt)
+    const save = useAction(async (setup: SetSetup) => {
+        await updateSet({ setId: set.id, ...setup, recordedAt }).unwrap()
+        guard.goBackWithoutAsking()
+    })
 
     const fieldProps = { setup: form.setup, onChange: form.changeSetup }
     return (
         <>
-            <ScrollContent isFullWidth={isUnfolded}>
+            <ScrollContent isFullWidth={hasPanes}>
                 <Panes
                     first={
                         <>
                             <MatchField {...fieldProps} />
                             <DateField label="Date" value={recordedAt} onChange={setRecordedAt} />
-                            <FormatField {...fieldProps} />
+                            <FormatField
+                                value={form.setup.format}
+                                onChange={format =>
+                                    form.changeSetup(changeFormat(form.setup, format))
+                                }
+                            />
                         </>
                     }
                     second={

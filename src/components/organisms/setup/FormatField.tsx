@@ -2,24 +2,21 @@ import type { JSX } from 'react'
 import { View } from 'react-native'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { ChipGroup } from '@/components/molecules/ChipGroup'
-import { SET_FORMATS } from '@/types'
+import { SET_FORMATS, type SetFormat } from '@/types'
 import { FORMAT_LABELS } from '@/utils/labels'
-import { changeFormat } from '@/utils/setupEditing'
-import type { SetupFieldProps } from './setupFieldProps'
 
 const OPTIONS = SET_FORMATS.map(value => ({ value, label: FORMAT_LABELS[value] }))
 
-export function FormatField({ setup, onChange }: SetupFieldProps): JSX.Element {
+export interface FormatFieldProps {
+    value: SetFormat
+    onChange: (format: SetFormat) => void
+}
+
+export function FormatField(props: FormatFieldProps): JSX.Element {
     return (
         <View>
             <SectionLabel>Format</SectionLabel>
-            <ChipGroup
-                label="Format"
-                isSegmented
-                options={OPTIONS}
-                value={setup.format}
-                onChange={format => onChange(changeFormat(setup, format))}
-            />
+            <ChipGroup label="Format" isSegmented options={OPTIONS} {...props} />
         </View>
     )
 }

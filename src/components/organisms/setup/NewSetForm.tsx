@@ -13,6 +13,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSetupForm } from '@/hooks/useSetupForm'
 import { useCreateSetMutation } from '@/store'
 import type { SetSetup } from '@/types'
+import { changeFormat } from '@/utils/setupEditing'
 import { CameraPositionField } from './CameraPositionField'
 import { FormatField } from './FormatField'
 import { MatchField } from './MatchField'
@@ -26,7 +27,7 @@ export interface NewSetFormProps {
 
 export function NewSetForm({ initialSetup, orphanedFileName }: NewSetFormProps): JSX.Element {
     const navigation = useNavigation()
-    const { isUnfolded } = useLayout()
+    const { hasPanes } = useLayout()
     const form = useSetupForm(initialSetup)
     const guard = useLeaveGuard(form.isDirty)
     const videoImport = useImportVideo()
@@ -41,19 +42,24 @@ export function NewSetForm({ initialSetup, orphanedFileName }: NewSetFormProps):
     const cameraField = <CameraPositionField {...fieldProps} />
     return (
         <>
-            <ScrollContent isFullWidth={isUnfolded}>
+            <ScrollContent isFullWidth={hasPanes}>
                 <Panes
                     first={
                         <>
                             <MatchField {...fieldProps} />
-                            <FormatField {...fieldProps} />
-                            {isUnfolded && cameraField}
+                            <FormatField
+                                value={form.setup.format}
+                                onChange={format =>
+                                    form.changeSetup(changeFormat(form.setup, format))
+                                }
+                            />
+                            {hasPanes && cameraField}
                         </>
                     }
                     second={
                         <>
                             <TeamsField {...fieldProps} showsErrors={form.showsErrors} />
-                            {!isUnfolded && cameraField}
+                            {!hasPanes && cameraField}
                         </>
                     }
                 />

@@ -1,0 +1,77 @@
+import { Fragment, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
+import { Card } from '@/components/atoms/Card'
+import { Divider } from '@/components/atoms/Divider'
+import { Row } from '@/components/atoms/Row'
+import { usePlayerNames } from '@/hooks/usePlayerNames'
+import type { Standing } from '@/statistics'
+import { SPACING } from '@/theme'
+import { formatCount, formatScore } from '@/utils/formatNumber'
+
+export interface StandingsCardProps {
+    standings: Standing[]
+}
+
+function describeRecord(standing: Standing): string {
+    const { matchesDrawn, matchesLost, setsWon, setsLost } = standing
+    const draws = matchesDrawn > 0 ? ` · ${matchesDrawn} drawn` : ''
+    return `${matchesLost} lost${draws} · sets ${formatScore(setsWon, setsLost)}`
+}
+
+export function StandingsCard({ standings }: StandingsCardProps): JSX.Element {
+    const { joinPlayerNames } = usePlayerNames()
+    return (
+        <Card style={styles.card}>
+            <Row>
+                <AppText role="heading" variant="title" style={styles.team}>
+                    Standings
+                </AppText>
+                <AppText aria-hidden variant="caption" tone="muted" style={styles.wins}>
+                    Wins
+                </AppText>
+                <AppText aria-hidden variant="caption" tone="muted" style={styles.goals}>
+                    Goals
+                </AppText>
+            </Row>
+            {standings.map((standing, index) => {
+                const name = joinPlayerNames(standing.playerIds)
+                const goals = formatScore(standing.goalsFor, standing.goalsAgainst)
+                const wins = formatCount(standing.matchesWon, 'win')
+                const tone = index === 0 && standing.matchesWon > 0 ? 'accent' : 'muted'
+                return (
+                    <Fragment key={standing.playerIds.join()}>
+                        <Divider />
+                        <Row
+                            accessible
+                            role="group"
+                            aria-label={`${index + 1}. ${name}: ${wins}, goals ${goals}, ${describeRecord(standing)}`}
+                        >
+                            <AppText variant="figureSmall" tone={tone} style={styles.rank}>
+                                {index + 1}
+                            </AppText>
+                            <View style={styles.team}>
+                                <AppText variant="bodyStrong">{name}</AppText>
+                                <AppText variant="caption" tone="muted">
+                                    {describeRecord(standing)}
+                                </AppText>
+                            </View>
+                            <AppText variant="figureSmall" style={styles.wins}>
+                                {standing.matchesWon}
+                            </AppText>
+                            <AppText style={styles.goals}>{goals}</AppText>
+                        </Row>
+                    </Fragment>
+                )
+            })}
+        </Card>
+    )
+}
+
+const styles = StyleSheet.create({
+    card: { gap: SPACING.sm },
+    rank: { minWidth: 18 },
+    team: { flex: 1 },
+    wins: { minWidth: 32, textAlign: 'right' },
+    goals: { minWidth: 52, textAlign: 'right' },
+})

@@ -1,0 +1,13 @@
+import type { AppContext } from '../appContext'
+import { requireRecord } from '../requireRecord'
+import { createMatchEntries, type TournamentEntry } from './listCompetitionResults'
+
+export async function loadTournament(
+    { repositories: { competitions, sets } }: AppContext,
+    tournamentId: string,
+): Promise<TournamentEntry> {
+    const tournament = await requireRecord(competitions, tournamentId)
+    const matches = (await competitions.list()).filter(({ parentId }) => parentId === tournamentId)
+    const summaries = await sets.listSummaries({ tournamentId })
+    return { tournament, matches: createMatchEntries(matches, summaries) }
+}
