@@ -20,7 +20,7 @@ scene('new doubles set and relay', async ({ app, page, capture }) => {
     await page.getByRole('radio', { name: '2 vs 2' }).click()
     await choosePlayerForSlot(page, 'Red attack', 'Mara')
     await addPlayerToSlot(page, 'Red defense', LONGEST_NAME)
-    await choosePlayerForSlot(page, 'Blue attack', 'Theo')
+    await choosePlayerForSlot(page, 'Blue attack', 'Jonas')
     await capture('new-set-doubles')
     await page.getByRole('button', { name: 'Blue defense:' }).click()
     await capture('new-set-player-picker')
