@@ -21,7 +21,7 @@ scene('report of a doubles set', async ({ app, page, capture }) => {
     await openReport(app)
     await captureSections(page, capture, 'report')
     await page
-        .getByRole('button', { name: /scored for/ })
+        .getByRole('button', { name: /goal from the/ })
         .first()
         .click()
     await capture('report-replay')

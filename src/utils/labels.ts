@@ -33,6 +33,13 @@ export const ROD_LABELS: ByRod<string> = {
     attack: 'Attack',
 }
 
+export const SHORT_ROD_LABELS: ByRod<string> = {
+    goalie: 'Goalie',
+    defense: 'Def',
+    midfield: 'Mid',
+    attack: 'Att',
+}
+
 export const GOAL_TYPE_LABELS: Record<GoalType, string> = {
     normal: 'Normal',
     inOut: 'In-and-out',

@@ -3,19 +3,14 @@ import { StyleSheet, View } from 'react-native'
 import { Circle, G } from 'react-native-svg'
 import { AppText } from '@/components/atoms/AppText'
 import { getRodDrawingX } from '@/components/drawings/drawingGeometry'
+import { useLayout } from '@/hooks/useLayout'
 import { FONTS, SPACING, useTheme } from '@/theme'
 import { TABLE_LENGTH_MM, TABLE_RODS, TABLE_WIDTH_MM, type ByRod, type BySide } from '@/types'
 import { formatInteger } from '@/utils/formatNumber'
+import { SHORT_ROD_LABELS } from '@/utils/labels'
 import { ChartText } from './ChartText'
 import { MapFrame } from './MapFrame'
 import { RodLines } from './RodLines'
-
-const SHORT_ROD_LABELS: ByRod<string> = {
-    goalie: 'Goalie',
-    defense: 'Def',
-    midfield: 'Mid',
-    attack: 'Att',
-}
 
 const CENTER_Y = TABLE_WIDTH_MM / 2
 const VISIBLE_WIDTH_MM = 490
@@ -43,6 +38,7 @@ function formatDiscCount(count: number): string {
 /** The balls played on each rod as discs on the table, and the balls lost under it. */
 export function RodMap({ description, teams }: RodMapProps): JSX.Element {
     const { colors } = useTheme()
+    const narrowStyle = useLayout().isNarrow && styles.narrow
     const columns = TABLE_RODS.map(({ side, rod }) => ({
         ...teams[side],
         rod,
@@ -92,10 +88,17 @@ export function RodMap({ description, teams }: RodMapProps): JSX.Element {
                     <View key={index} style={styles.column}>
                         {balls && !isDimmed && (
                             <>
-                                <AppText tone="muted" allowFontScaling={false} style={styles.rod}>
+                                <AppText
+                                    tone="muted"
+                                    allowFontScaling={false}
+                                    style={[styles.rod, narrowStyle]}
+                                >
                                     {SHORT_ROD_LABELS[rod]}
                                 </AppText>
-                                <AppText allowFontScaling={false} style={styles.lost}>
+                                <AppText
+                                    allowFontScaling={false}
+                                    style={[styles.lost, narrowStyle]}
+                                >
                                     {formatInteger(balls.lost)} lost
                                 </AppText>
                             </>
@@ -111,6 +114,7 @@ const styles = StyleSheet.create({
     map: { gap: SPACING.xs },
     labels: { flexDirection: 'row' },
     column: { flex: 1 },
+    narrow: { fontSize: 11.5 },
     rod: { marginHorizontal: -SPACING.xs, fontSize: 12, lineHeight: 16, textAlign: 'center' },
     lost: { fontFamily: FONTS.condensed, fontSize: 14, lineHeight: 16, textAlign: 'center' },
 })

@@ -15,6 +15,8 @@ const FIELD_DEPTH = 420
 /** A shot from beside a wall starts just outside the map. */
 const VISIBLE_WIDTH = 540
 const LEFT_X = (TABLE_WIDTH_MM - VISIBLE_WIDTH) / 2
+/** Keeps the fans clear of the frame's rounded corners. */
+const TOP_Y = -FAN_HEIGHT - 12
 const FAN_GAP = 4
 const LEFT_POST_X = (TABLE_WIDTH_MM - GOAL_WIDTH_MM) / 2
 
@@ -50,7 +52,7 @@ export function ShotMap({
     return (
         <MapFrame
             description={description}
-            viewBox={[LEFT_X, -FAN_HEIGHT, VISIBLE_WIDTH, FAN_HEIGHT + FIELD_DEPTH]}
+            viewBox={[LEFT_X, TOP_Y, VISIBLE_WIDTH, FIELD_DEPTH - TOP_Y]}
         >
             {GOAL_PARTS_FROM_LEFT.map((part, index) => {
                 const ratio = getRatio(goalParts[part]) ?? 0

@@ -1,6 +1,6 @@
 import { useMemo, useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { ChipGroup } from '@/components/molecules/ChipGroup'
+
 import { Notice } from '@/components/molecules/Notice'
 import { summarizeTempo, TEMPO_SCOPES, type TempoScope } from '@/statistics'
 import { SPACING } from '@/theme'
@@ -9,13 +9,8 @@ import { CardStack } from './CardStack'
 import { PaneRow } from './PaneRow'
 import type { ReportFilters, ReportSubject, ReportSubjects } from './reportSubject'
 import { SECTIONS, type SectionKey } from './sections'
-import { TEMPO_SCOPE_TEXTS } from './tempoText'
+import { TempoScopeChips } from './TempoScopeChips'
 import { useHasPanes } from './useHasPanes'
-
-const SCOPE_OPTIONS = TEMPO_SCOPES.map(scope => ({
-    value: scope,
-    label: TEMPO_SCOPE_TEXTS[scope].label,
-}))
 
 export interface ReportSectionProps {
     section: SectionKey
@@ -43,7 +38,10 @@ function getInitialScope(subjects: ReportSubjects): TempoScope {
 export function ReportSection({ section, subjects }: ReportSectionProps): JSX.Element {
     const { cards, listRemarks, requiredRod } = SECTIONS[section]
     const hasTeamPanes = useHasPanes() && subjects.length > 1
-    const remarks = useMemo(() => listRemarks?.(subjects) ?? [], [listRemarks, subjects])
+    const remarksByPane = useMemo(() => {
+        const panes = hasTeamPanes ? subjects.map(subject => [subject]) : [subjects]
+        return panes.map(shown => listRemarks?.(subjects, shown) ?? [])
+    }, [hasTeamPanes, listRemarks, subjects])
     const [filters, setFilters] = useState<ReportFilters>(() => ({
         subjectIndex: 0,
         rod: 'midfield',
@@ -70,10 +68,10 @@ export function ReportSection({ section, subjects }: ReportSectionProps): JSX.El
             />
         ),
     }))
-    if (remarks.length > 0) {
+    if (remarksByPane.some(remarks => remarks.length > 0)) {
         slots.unshift({
-            render: shown => (
-                <RemarksCard remarks={remarks.filter(({ subject }) => shown.includes(subject))} />
+            render: ([subject]) => (
+                <RemarksCard remarks={remarksByPane[subjects.indexOf(subject)]} />
             ),
         })
     }
@@ -83,9 +81,7 @@ export function ReportSection({ section, subjects }: ReportSectionProps): JSX.El
     return (
         <View style={styles.section}>
             {section === 'tempo' && (
-                <ChipGroup
-                    label="Tempo of"
-                    options={SCOPE_OPTIONS}
+                <TempoScopeChips
                     value={filters.tempoScope}
                     onChange={tempoScope => changeFilters({ tempoScope })}
                 />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 
+import { useLayout } from '@/hooks/useLayout'
 import type { ReportSubject } from './reportSubject'
 import { SubjectSwatch } from './SubjectSwatch'
 
@@ -31,6 +32,11 @@ function listNameLines({ name, playerNames }: ReportTeam): readonly string[] {
 
 /** Both teams on either side of the score. */
 export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
+    const { isNarrow } = useLayout()
+    const scoreVariant =
+        isNarrow || teams.some(({ score }) => score >= 10) ? 'display' : 'figureLarge'
+    const isSquad = teams.some(({ playerNames = [] }) => playerNames.length > 2)
+    const maxLineCount = isSquad ? 3 : 2
     const [left, right] = teams.map((team, index) => (
         <View style={styles.team}>
             <Row style={index === 1 && styles.mirrored}>
@@ -44,9 +50,9 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
             {listNameLines(team).map((line, lineIndex, lines) => (
                 <AppText
                     key={lineIndex}
-                    variant="name"
+                    variant={isSquad ? 'captionStrong' : 'name'}
                     align={index === 1 ? 'right' : 'left'}
-                    numberOfLines={2 / lines.length}
+                    numberOfLines={lines.length > 1 ? 1 : maxLineCount}
                     maxFontSizeMultiplier={1.3}
                 >
                     {line}
@@ -62,9 +68,9 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
             gap="md"
         >
             {left}
-            <AppText variant="figureLarge">
+            <AppText variant={scoreVariant}>
                 {teams[0].score}
-                <AppText variant="figureLarge" tone="muted">
+                <AppText variant={scoreVariant} tone="muted">
                     {'\u200a–\u200a'}
                 </AppText>
                 {teams[1].score}

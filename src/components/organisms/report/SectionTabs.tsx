@@ -1,9 +1,13 @@
 import { useState, type JSX, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { TabBar, TabView, type TabDescriptor } from 'react-native-tab-view'
 import { useLayout } from '@/hooks/useLayout'
 import { createStyleHook, SPACING, TOUCH_TARGET, TYPE_SCALE, useTheme } from '@/theme'
+
+/** With an even number of equal slots, the hinge falls between two tabs. */
+const UNFOLDED_SLOT_COUNT = 8
+const MIN_SLOT_WIDTH = 96
 
 export interface SectionTab {
     key: string
@@ -22,7 +26,10 @@ export interface SectionTabsProps {
 export function SectionTabs({ tabs, subheader }: SectionTabsProps): JSX.Element {
     const styles = useStyles()
     const { colors } = useTheme()
-    const { width } = useLayout()
+    const { width, isUnfolded } = useLayout()
+    const { fontScale } = useWindowDimensions()
+    const slotWidth = width / UNFOLDED_SLOT_COUNT
+    const hasSlots = isUnfolded && slotWidth / fontScale >= MIN_SLOT_WIDTH
     const isMotionReduced = useReducedMotion()
     const [selectedKey, setSelectedKey] = useState(tabs[0].key)
     const routes = tabs.map(({ key, title }) => ({ key, title }))
@@ -49,8 +56,8 @@ export function SectionTabs({ tabs, subheader }: SectionTabsProps): JSX.Element 
                         inactiveColor={colors.muted}
                         pressColor={colors.raised}
                         style={styles.bar}
-                        contentContainerStyle={styles.tabs}
-                        tabStyle={styles.tab}
+                        contentContainerStyle={!hasSlots && styles.tabs}
+                        tabStyle={[styles.tab, hasSlots && { width: slotWidth }]}
                         indicatorStyle={styles.indicator}
                     />
                     {subheader}

@@ -14,13 +14,14 @@ const MAX_REMARK_COUNT = 3
 
 /** A finding or a tempo warning in a player's words. */
 export interface Remark extends Statement {
-    subject: ReportSubject
     isWarning: boolean
 }
 
+/** Lists the remarks about `shown`, which are all of `subjects` or the one of a pane. */
+export type RemarkLister = (subjects: ReportSubjects, shown: readonly ReportSubject[]) => Remark[]
+
 function toRemark(finding: Finding, subjects: ReportSubjects): Remark {
-    const subject = subjects[finding.subjectIndex]
-    return { ...describeFinding(finding, subject.label), subject, isWarning: false }
+    return { ...describeFinding(finding, subjects[finding.subjectIndex].label), isWarning: false }
 }
 
 /** The overall tempo is named only when no single habit explains it. */
@@ -34,25 +35,35 @@ function listTempoWarnings(subject: ReportSubject, hasOpponent: boolean): Remark
         if (tempo.state === 'readable') {
             const { title, message } = describeReadableTempo(scope, tempo)
             const namedTitle = hasOpponent ? `${subject.label}: ${title.toLowerCase()}` : title
-            warnings.push({ title: namedTitle, message, subject, isWarning: true })
+            warnings.push({ title: namedTitle, message, isWarning: true })
         }
     }
     return warnings
 }
 
-/** Every tempo warning, then the strongest findings up to three remarks in all. */
-export function listKeyRemarks(subjects: ReportSubjects): Remark[] {
-    const warnings = subjects.flatMap(subject => listTempoWarnings(subject, subjects.length > 1))
+function listShownFindings(subjects: ReportSubjects, shown: readonly ReportSubject[]): Finding[] {
+    return listFindings(subjects.map(({ counts }) => counts)).filter(({ subjectIndex }) =>
+        shown.includes(subjects[subjectIndex]),
+    )
+}
+
+/** Every tempo warning of `shown`, then their strongest findings up to three remarks in all. */
+export function listKeyRemarks(
+    subjects: ReportSubjects,
+    shown: readonly ReportSubject[],
+): Remark[] {
+    const warnings = shown.flatMap(subject => listTempoWarnings(subject, subjects.length > 1))
     const findings = selectKeyFindings(
-        listFindings(subjects.map(({ counts }) => counts)),
+        listShownFindings(subjects, shown),
         Math.max(0, MAX_REMARK_COUNT - warnings.length),
     )
     return [...warnings, ...findings.map(finding => toRemark(finding, subjects))]
 }
 
-export function listTopicRemarks(subjects: ReportSubjects, topic: FindingTopic): Remark[] {
-    return listFindings(subjects.map(({ counts }) => counts))
-        .filter(finding => finding.topic === topic)
-        .slice(0, MAX_REMARK_COUNT)
-        .map(finding => toRemark(finding, subjects))
+export function createTopicRemarkLister(topic: FindingTopic): RemarkLister {
+    return (subjects, shown) =>
+        listShownFindings(subjects, shown)
+            .filter(finding => finding.topic === topic)
+            .slice(0, MAX_REMARK_COUNT)
+            .map(finding => toRemark(finding, subjects))
 }

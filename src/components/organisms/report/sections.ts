@@ -18,8 +18,8 @@ import {
     createRodTimeFigure,
     RODS_FROM_FRONT,
 } from './figures/possessionFigures'
-import { listKeyRemarks, listTopicRemarks, type Remark } from './remarks'
-import type { ReportCardProps, ReportSubjects } from './reportSubject'
+import { createTopicRemarkLister, listKeyRemarks, type RemarkLister } from './remarks'
+import type { ReportCardProps } from './reportSubject'
 
 export const SECTION_KEYS = [
     'overview',
@@ -41,7 +41,7 @@ export interface SectionDefinition {
     title: string
     /** The section is empty for a subject that never held this rod. */
     requiredRod?: Rod
-    listRemarks?: (subjects: ReportSubjects) => Remark[]
+    listRemarks?: RemarkLister
     cards: CardDefinition[]
 }
 
@@ -64,7 +64,7 @@ export const SECTIONS: Record<SectionKey, SectionDefinition> = {
     attack: {
         title: 'Attack',
         requiredRod: 'attack',
-        listRemarks: subjects => listTopicRemarks(subjects, 'attack'),
+        listRemarks: createTopicRemarkLister('attack'),
         cards: [
             { Card: createFigureCard('In front of goal', ATTACK_FIGURES) },
             { Card: ShotMapCard },
@@ -73,7 +73,7 @@ export const SECTIONS: Record<SectionKey, SectionDefinition> = {
     midfield: {
         title: 'Midfield',
         requiredRod: 'midfield',
-        listRemarks: subjects => listTopicRemarks(subjects, 'midfield'),
+        listRemarks: createTopicRemarkLister('midfield'),
         cards: [
             { Card: createFigureCard('Passes to the attack', MIDFIELD_FIGURES) },
             { Card: PassMapCard },
@@ -90,7 +90,7 @@ export const SECTIONS: Record<SectionKey, SectionDefinition> = {
     defense: {
         title: 'Defense',
         requiredRod: 'defense',
-        listRemarks: subjects => listTopicRemarks(subjects, 'defense'),
+        listRemarks: createTopicRemarkLister('defense'),
         cards: [
             { Card: ClearanceCard, isPerSubject: true },
             { Card: createFigureCard('At the back', BACK_FIGURES) },

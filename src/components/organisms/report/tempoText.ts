@@ -4,6 +4,7 @@ import { formatSeconds, type Statement } from './reportText'
 
 interface ScopeText {
     label: string
+    shortLabel: string
     /** The singular and plural of what one sample is. */
     units: [string, string]
     habit: string
@@ -13,18 +14,21 @@ interface ScopeText {
 export const TEMPO_SCOPE_TEXTS: Record<TempoScope, ScopeText> = {
     attackShots: {
         label: 'Attack shots',
+        shortLabel: 'Shots',
         units: ['shot', 'shots'],
         habit: 'Shot tempo',
         advice: 'The defender can time the shot. Mix in quick shots and long waits.',
     },
     midfieldPasses: {
         label: 'Midfield passes',
+        shortLabel: 'Passes',
         units: ['pass', 'passes'],
         habit: 'Pass tempo',
         advice: 'The opposing midfield can time the pass. Mix in quick passes and long waits.',
     },
     all: {
         label: 'All',
+        shortLabel: 'All',
         units: ['ball', 'balls'],
         habit: 'Overall tempo',
         advice: 'The opponent can time the release on any rod. Vary how long the ball is held.',

@@ -1,7 +1,8 @@
 import type { JSX } from 'react'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { ChipGroup } from '@/components/molecules/ChipGroup'
-import { ROD_LABELS } from '@/utils/labels'
+import { useLayout } from '@/hooks/useLayout'
+import { ROD_LABELS, SHORT_ROD_LABELS } from '@/utils/labels'
 import { FigureList } from '../figures/FigureList'
 import {
     createLossFigures,
@@ -11,8 +12,6 @@ import {
 import type { ReportCardProps } from '../reportSubject'
 import { ReportCard } from './ReportCard'
 
-const ROD_OPTIONS = RODS_FROM_FRONT.map(rod => ({ value: rod, label: ROD_LABELS[rod] }))
-
 /** How the chosen rod got its balls, and where it lost them to. */
 export function RodFlowCard({
     subjects,
@@ -20,11 +19,12 @@ export function RodFlowCard({
     filters,
     onFiltersChange,
 }: ReportCardProps): JSX.Element {
+    const labels = useLayout().isNarrow ? SHORT_ROD_LABELS : ROD_LABELS
     return (
         <ReportCard title="Won and lost">
             <ChipGroup
                 label="Rod"
-                options={ROD_OPTIONS}
+                options={RODS_FROM_FRONT.map(rod => ({ value: rod, label: labels[rod] }))}
                 value={filters.rod}
                 onChange={rod => onFiltersChange({ rod })}
             />

@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { useTheme } from '@/theme'
 import { getSubjectColor, type ReportSubject } from '../reportSubject'
@@ -9,6 +9,9 @@ import { FigureRow } from './FigureRow'
 
 /** A single ball does not fill a bar. */
 const MIN_FULL_AMOUNT = 3
+/** Two values, their counts and a label share one line from this width, up to "12 of 34". */
+const MIN_INLINE_WIDTH = 375
+const MAX_INLINE_DETAIL_LENGTH = 8
 
 export interface FigureListProps {
     figures: readonly Figure[]
@@ -29,6 +32,7 @@ export function FigureList({
     isStatic,
 }: FigureListProps): JSX.Element {
     const theme = useTheme()
+    const { width, fontScale } = useWindowDimensions()
     const hasValue = ({ getValue }: Figure): boolean =>
         allSubjects.some(({ counts }) => getValue(counts).magnitude > 0)
     if (emptyText !== undefined && !figures.some(hasValue)) {
@@ -45,6 +49,10 @@ export function FigureList({
     const maxAmount = Math.max(MIN_FULL_AMOUNT, ...amounts.map(({ magnitude }) => magnitude))
 
     const isBarChart = subjects.length === 1 && values.every(({ detail }) => detail === undefined)
+    const longestDetail = Math.max(...values.map(({ detail = '' }) => detail.length))
+    const isStacked =
+        subjects.length > 1 &&
+        (width / fontScale < MIN_INLINE_WIDTH || longestDetail > MAX_INLINE_DETAIL_LENGTH)
     const FigureLine = isBarChart ? CountRow : FigureRow
 
     return (
@@ -53,6 +61,7 @@ export function FigureList({
                 <FigureLine
                     key={figure.label}
                     figure={figure}
+                    isStacked={isStacked}
                     isStatic={isStatic}
                     entries={subjects.map(subject => {
                         const value = figure.getValue(subject.counts)

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 import { Bar } from '@/components/charts/Bar'
-import { useLayout } from '@/hooks/useLayout'
+
 import { SPACING, TOUCH_TARGET } from '@/theme'
 import { Explainable } from './Explainable'
 import { describeValue, type FigureLabel, type FigureValue } from './figure'
@@ -19,46 +19,46 @@ export interface FigureRowProps {
     figure: FigureLabel
     /** One entry is a plain bar. Two grow apart from the middle. */
     entries: readonly FigureEntry[]
+    /** Puts the counts under a value instead of beside it. */
+    isStacked?: boolean
     isStatic?: boolean
 }
 
-export function FigureRow({ figure, entries, isStatic }: FigureRowProps): JSX.Element {
-    const { isNarrow } = useLayout()
+export function FigureRow({ figure, entries, isStacked, isStatic }: FigureRowProps): JSX.Element {
     const isComparison = entries.length > 1
-    const isLabelAbove = isComparison && isNarrow && entries[0].value.detail !== undefined
+
     const spokenValue = entries
         .map(({ subjectLabel, value }) =>
             isComparison ? `${subjectLabel} ${describeValue(value)}` : describeValue(value),
         )
         .join('; ')
 
-    const label = (
-        <AppText align={isComparison ? 'center' : 'left'} style={styles.label}>
-            {figure.label}
-        </AppText>
-    )
-    const [first, second] = entries.map(({ value }, index) => (
-        <View
-            style={[
-                styles.value,
-                isComparison && styles.comparedValue,
-                index === entries.length - 1 && styles.trailingValue,
-            ]}
-        >
-            <AppText variant="figureSmall">{value.text}</AppText>
-            {value.detail !== undefined && (
-                <AppText variant="caption" tone="muted">
-                    {value.detail}
-                </AppText>
-            )}
-        </View>
-    ))
+    const [first, second] = entries.map(({ value }, index) => {
+        const isTrailing = index === entries.length - 1
+        const layout = isStacked
+            ? isTrailing && styles.trailingStack
+            : [styles.inline, isTrailing && styles.trailingInline]
+        return (
+            <View style={[isComparison && styles.comparedValue, layout]}>
+                <AppText variant="figureSmall">{value.text}</AppText>
+                {value.detail !== undefined && (
+                    <AppText variant="caption" tone="muted">
+                        {value.detail}
+                    </AppText>
+                )}
+            </View>
+        )
+    })
     return (
         <Explainable figure={figure} spokenValue={spokenValue} style={styles.row}>
-            {isLabelAbove && label}
             <Row gap="xs" isSpread>
                 {isComparison && first}
-                {!isLabelAbove && label}
+                <AppText
+                    align={isComparison ? 'center' : 'left'}
+                    style={isComparison ? styles.centerLabel : styles.label}
+                >
+                    {figure.label}
+                </AppText>
                 {second ?? first}
             </Row>
             <Row gap="xs">
@@ -79,7 +79,9 @@ export function FigureRow({ figure, entries, isStatic }: FigureRowProps): JSX.El
 const styles = StyleSheet.create({
     row: { minHeight: TOUCH_TARGET, justifyContent: 'center', gap: 2, paddingVertical: SPACING.xs },
     label: { flexShrink: 1 },
-    value: { flexDirection: 'row', alignItems: 'baseline', columnGap: 6 },
-    comparedValue: { flex: 1, flexWrap: 'wrap' },
-    trailingValue: { flexDirection: 'row-reverse' },
+    centerLabel: { maxWidth: '50%' },
+    comparedValue: { flex: 1 },
+    inline: { flexDirection: 'row', alignItems: 'baseline', columnGap: 6 },
+    trailingInline: { flexDirection: 'row-reverse' },
+    trailingStack: { alignItems: 'flex-end' },
 })

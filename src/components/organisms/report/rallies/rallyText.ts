@@ -3,6 +3,7 @@ import type { DerivedPossession, Rally } from '@/statistics'
 import type { BySide, ReleaseType } from '@/types'
 
 import { formatVideoTime } from '@/utils/formatTime'
+import { GOAL_TYPE_LABELS } from '@/utils/labels'
 import { getTeamLabel, type SetReportData } from '../set/setReportData'
 
 export interface RallyItem {
@@ -53,21 +54,18 @@ function describeResult(report: SetReportData, { goal }: Rally): string {
     }
     const team = getTeamLabel(report.set, goal.team)
     if (goal.isOwnGoal) {
-        return `Own goal, for ${team}`
+        return `Own goal for ${team}`
     }
-    return goal.possession
-        ? `${getHolderName(report, goal.possession)} scored for ${team}`
-        : `Goal for ${team}`
+    return goal.possession ? `${team} goal from the ${goal.possession.rod}` : `${team} goal`
 }
 
-function describeCircumstances(report: SetReportData, rally: Rally): string {
-    const { goal, endMs } = rally
+function describeCircumstances(report: SetReportData, { goal, endMs }: Rally): string {
     const parts = [formatVideoTime(endMs - report.set.startMs)]
-    if (goal?.possession && !goal.isOwnGoal) {
-        parts.push(`From the ${goal.possession.rod}`)
+    if (goal?.possession) {
+        parts.push(getHolderName(report, goal.possession))
     }
     if (goal?.type === 'inOut') {
-        parts.push('In-and-out')
+        parts.push(GOAL_TYPE_LABELS.inOut)
     }
 
     return parts.join(' · ')
