@@ -1,11 +1,12 @@
 import { type ReactElement, useImperativeHandle, useMemo, useRef, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import {
     Camera,
     type CameraRef,
     CommonResolutions,
     type Constraint,
     getDefaultCameraDevice,
+    type OrientationSource,
     useVideoOutput,
     VisionCamera,
 } from 'react-native-vision-camera'
@@ -14,6 +15,19 @@ import { createVideoRecorder } from './videoRecorder'
 
 /** In order of priority. Stabilization would crop the frame and move it against the table. */
 const CONSTRAINTS: Constraint[] = [{ fps: 60 }, { videoStabilizationMode: 'off' }]
+
+/**
+ * The sensors give no orientation for a phone that lies flat, so the video takes the screen's once
+ * that is landscape. Not before: on iOS, `interface` misses a rotation that the app itself requests.
+ * `custom` freezes the orientation for the length of a recording.
+ */
+function getOrientationSource(
+    isRecording: boolean,
+    isLandscape: boolean,
+): OrientationSource | 'custom' {
+    if (isRecording) return 'custom'
+    return isLandscape ? 'interface' : 'device'
+}
 
 async function lockFocusAndExposure(camera: CameraRef | null): Promise<void> {
     try {
@@ -33,6 +47,7 @@ export function PhoneViewfinder({
     onReady,
     onError,
 }: ViewfinderProps): ReactElement {
+    const { width, height } = useWindowDimensions()
     const cameraRef = useRef<CameraRef>(null)
     const selectedFps = useRef<number | null>(null)
     const [isRecording, setIsRecording] = useState(false)
@@ -73,9 +88,7 @@ export function PhoneViewfinder({
             outputs={[output]}
             constraints={CONSTRAINTS}
             resizeMode="contain"
-            // The sensors give no orientation for a phone that lies flat, so the video takes the
-            // screen's. `custom` freezes it for the length of a recording.
-            orientationSource={isRecording ? 'custom' : 'interface'}
+            orientationSource={getOrientationSource(isRecording, width > height)}
             onSessionConfigSelected={config => {
                 selectedFps.current = config.selectedFPS ?? null
             }}

@@ -1,5 +1,6 @@
 import { act, render } from '@testing-library/react-native'
 import { createRef } from 'react'
+import { Dimensions } from 'react-native'
 import {
     Camera,
     type CameraDevice,
@@ -74,10 +75,20 @@ test.each([
     expect(onError).toHaveBeenCalledWith(reason)
 })
 
-test('the orientation follows the screen until a recording starts', async () => {
+test('the orientation is taken from the screen once it turns to landscape', async () => {
+    await renderViewfinder({})
+    expect(getCameraProps().orientationSource).toBe('device')
+
+    await act(async () =>
+        Dimensions.set({ window: { width: 844, height: 390, scale: 1, fontScale: 1 } }),
+    )
+
+    expect(getCameraProps().orientationSource).toBe('interface')
+})
+
+test('the orientation is frozen during a recording', async () => {
     const ref = createRef<CameraRecorder>()
     await renderViewfinder({ ref })
-    expect(getCameraProps().orientationSource).toBe('interface')
 
     await act(async () => {
         void ref.current?.recordVideo('/a.mp4')
