@@ -1,0 +1,15 @@
+import { dependencies, version } from '../../../package.json'
+import licenses from '@/screens/settings/licenses.json'
+import { APP_VERSION } from '@/utils/appVersion'
+
+it('shows the version of package.json', () => {
+    expect(APP_VERSION).toBe(version)
+})
+
+it('lists the license of every dependency, as `npm run licenses` does', () => {
+    const expectedNames = Object.entries(dependencies)
+        .filter(([, range]) => !range.startsWith('file:'))
+        .map(([name]) => name)
+
+    expect(licenses.map(license => license.name)).toEqual(expect.arrayContaining(expectedNames))
+})
