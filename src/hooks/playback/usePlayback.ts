@@ -5,7 +5,7 @@ import type { VideoPlayerHandle, VideoPlayerProps } from '@/services/device/vide
 import type { TimeRange } from '@/types'
 import { createPlaybackClock, type PlaybackClock } from './playbackClock'
 
-const PLAYBACK_RATES = [1, 0.5, 0.25]
+const PLAYBACK_RATES = [1, 0.5, 0.25, 2]
 /** After a seek, a reported time farther than this from the target dates from before the seek. */
 const SEEK_TOLERANCE_MS = 1000
 
@@ -21,6 +21,7 @@ export interface Playback {
     /** Continues to the end of the clip, or past a clip that has ended. */
     play: () => void
     pause: () => void
+    pauseAt: (tMs: number) => void
     /** Leaves the clip, and keeps playing or pausing. */
     seekTo: (tMs: number) => void
     stepFrame: (direction: 1 | -1) => void
@@ -105,6 +106,10 @@ export function usePlayback(
             setState({ status: 'paused', clip })
             // The player is up to one report ahead of the clock, and so of the ball's trail.
             movePlayer(clock.getTimeMs())
+        },
+        pauseAt(tMs) {
+            setState({ status: 'paused', clip: null })
+            movePlayer(tMs)
         },
         seekTo(tMs) {
             // Scrubbing calls this for every touch event, so an unchanged state is kept as it is.

@@ -17,7 +17,9 @@ export interface GoalActions {
     startAdding: () => void
     startEditing: (goal: Goal) => void
     closeEditor: () => void
-    saveGoal: (goal: Goal) => void
+    changeDraft: (changes: Partial<GoalDraft>) => void
+    /** Does nothing while the draft has no team. */
+    saveDraft: () => void
     decideGoal: (goal: Goal, state: GoalState) => void
     removeGoal: (goal: Goal) => void
     addRestartGoal: (restart: UnexplainedRestart) => void
@@ -45,18 +47,18 @@ export function useGoalActions(record: SetRecord, selection: ReviewSelection): G
     const [draft, setDraft] = useState<GoalDraft | null>(null)
 
     function openEditor(goal: GoalDraft): void {
-        playback.pause()
-        playback.seekTo(goal.tMs)
+        playback.pauseAt(goal.tMs)
         setDraft(goal)
     }
 
     const decision = useAction(async (goal: Goal) => {
         selection.advanceFrom(goal, await changeGoal(goal.id, goal))
     })
-    const saving = useAction(async (goal: Goal) => {
-        await changeGoal(goal.id, goal)
+    const saving = useAction(async () => {
+        if (!draft?.team) return
+        await changeGoal(draft.id, { ...draft, team: draft.team })
         setDraft(null)
-        selection.highlightItem(goal.id)
+        selection.highlightItem(draft.id)
     })
     const removal = useAction((goal: Goal) => changeGoal(goal.id, null))
     const undoing = useAction(async () => {
@@ -70,7 +72,8 @@ export function useGoalActions(record: SetRecord, selection: ReviewSelection): G
             openEditor({ ...createManualGoal(playback.clock.getTimeMs()), team: null }),
         startEditing: openEditor,
         closeEditor: () => setDraft(null),
-        saveGoal: saving.run,
+        changeDraft: changes => setDraft(previous => previous && { ...previous, ...changes }),
+        saveDraft: saving.run,
         decideGoal: (goal, state) => decision.run({ ...goal, state }),
         removeGoal: removal.run,
         addRestartGoal: ({ rejectedGoal, goalMs, team }) =>

@@ -30,8 +30,7 @@ export function useSplit(set: GameSet, playback: Playback): Split {
             showMessage('First move the video to the break between the two sets.')
             return
         }
-        playback.pause()
-        playback.seekTo(atMs)
+        playback.pauseAt(atMs)
         setProposedMs(Math.round(atMs))
     }
 

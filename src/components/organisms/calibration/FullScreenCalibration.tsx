@@ -39,7 +39,7 @@ export function FullScreenCalibration({ calibration, menu }: CalibrationLayoutPr
         </View>
     )
     const mappingButtons = (
-        <View style={[styles.group, isUnfolded && styles.horizontalGroup]}>
+        <View style={[styles.group, isUnfolded && styles.horizontal]}>
             <Button
                 variant="outlined"
                 icon="rotate-right"
@@ -80,14 +80,14 @@ export function FullScreenCalibration({ calibration, menu }: CalibrationLayoutPr
                         <CalibrationHint source={draft.source} validity={validity} />
                     </View>
                     {isUnfolded && <View style={styles.spacer} />}
-                    <Row style={[videoStyles.pill, styles.tools]}>
+                    <View style={[videoStyles.pill, styles.horizontal]}>
                         <IconButton
                             icon="auto-fix"
                             label="Find the table"
                             onPress={draft.suggestCorners}
                         />
                         {menu}
-                    </Row>
+                    </View>
                 </Row>
                 <Row isSpread style={styles.bottomRow}>
                     {isUnfolded ? trimPanel : mappingButtons}
@@ -120,9 +120,8 @@ const styles = StyleSheet.create({
     controls: { justifyContent: 'space-between', padding: SPACING.sm },
     topRow: { alignItems: 'flex-start', pointerEvents: 'box-none' },
     bottomRow: { alignItems: 'flex-end', pointerEvents: 'box-none' },
-    tools: { columnGap: 0 },
     group: { gap: SPACING.sm, pointerEvents: 'box-none' },
-    horizontalGroup: { flexDirection: 'row' },
+    horizontal: { flexDirection: 'row' },
     panel: { borderRadius: RADIUS.sheet, backgroundColor: VIDEO_SCRIM },
     hint: {
         flexShrink: 1,

@@ -1,5 +1,6 @@
 import type { JSX } from 'react'
 import { Button } from '@/components/atoms/Button'
+import type { GoalDraft } from '@/hooks/review/useGoalActions'
 import { useReview } from '@/hooks/review/useReview'
 import { useBackAction } from '@/hooks/useBackAction'
 import { useLayout } from '@/hooks/useLayout'
@@ -8,10 +9,10 @@ import type { SetVideo } from '@/services/data/recordings/loadSetVideo'
 import type { SetDetail } from '@/services/data/sets/loadSetDetail'
 import { FinishDialog } from './FinishDialog'
 import { FullScreenActions } from './FullScreenActions'
-import { GoalEditorSheet } from './GoalEditorSheet'
+import { GoalEditor } from './GoalEditor'
 import { PlaybackControls } from './PlaybackControls'
 import { ReviewHeader } from './ReviewHeader'
-import { ReviewLayout } from './ReviewLayout'
+import { ReviewLayout, type PanelParts } from './ReviewLayout'
 import { ReviewList } from './ReviewList'
 import { ReviewVideo } from './ReviewVideo'
 import { ScorePanel } from './ScorePanel'
@@ -28,11 +29,17 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
     const review = useReview(detail, video)
     const { pendingCount, goalActions, split } = review
     const { playback } = review.selection
+    const { draft } = goalActions
     const { isNarrow, isLandscape, isUnfolded } = useLayout()
     const fullScreen = useToggle()
     const statisticsSheet = useToggle()
     const finishDialog = useToggle()
-    useBackAction(fullScreen.isOpen, fullScreen.close)
+    // The editor needs its panel, so it suspends full screen.
+    const isFullScreen = fullScreen.isOpen && draft === null
+    useBackAction(
+        isFullScreen || draft !== null,
+        draft ? goalActions.closeEditor : fullScreen.close,
+    )
     const hasShortLabels = isNarrow || (isLandscape && !isUnfolded)
 
     function askToFinish(): void {
@@ -40,11 +47,54 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
         finishDialog.open()
     }
 
+    function renderEditorParts(goalDraft: GoalDraft): PanelParts {
+        return {
+            score: null,
+            list: <GoalEditor draft={goalDraft} review={review} />,
+            secondaryButton: (
+                <Button variant="outlined" label="Cancel" onPress={goalActions.closeEditor} />
+            ),
+            primaryButton: (
+                <Button
+                    label="Save goal"
+                    isCompact
+                    isDisabled={goalDraft.team === null}
+                    onPress={goalActions.saveDraft}
+                />
+            ),
+        }
+    }
+
+    function renderListParts(): PanelParts {
+        return {
+            score: <ScorePanel review={review} onOpenStatistics={statisticsSheet.open} />,
+            list: <ReviewList review={review} />,
+            secondaryButton: (
+                <Button
+                    variant="outlined"
+                    icon="plus"
+                    label="Add goal"
+                    isCompact
+                    onPress={goalActions.startAdding}
+                />
+            ),
+            primaryButton: (
+                <Button
+                    label={hasShortLabels ? 'Finish' : 'Finish review'}
+                    accessibilityLabel="Finish review"
+                    isCompact
+                    isDisabled={pendingCount > 0}
+                    onPress={askToFinish}
+                />
+            ),
+        }
+    }
+
     return (
         <>
             <ReviewLayout
                 aspectRatio={video.widthPx / video.heightPx}
-                isFullScreen={fullScreen.isOpen}
+                isFullScreen={isFullScreen}
                 header={<ReviewHeader review={review} />}
                 video={<ReviewVideo setId={detail.set.id} video={video} playback={playback} />}
                 controls={
@@ -52,35 +102,13 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
                         set={detail.set}
                         goals={detail.goals}
                         playback={playback}
-                        hasVideo={fullScreen.isOpen || !(video.isMissing || playback.hasFailed)}
-                        fullScreen={fullScreen}
+                        hasVideo={isFullScreen || !(video.isMissing || playback.hasFailed)}
+                        fullScreen={draft ? null : fullScreen}
                     />
                 }
-                score={<ScorePanel review={review} onOpenStatistics={statisticsSheet.open} />}
-                list={<ReviewList review={review} />}
                 fullScreenActions={<FullScreenActions review={review} />}
-                addButton={
-                    <Button
-                        variant="outlined"
-                        icon="plus"
-                        label="Add goal"
-                        isCompact
-                        onPress={goalActions.startAdding}
-                    />
-                }
-                finishButton={
-                    <Button
-                        label={hasShortLabels ? 'Finish' : 'Finish review'}
-                        accessibilityLabel="Finish review"
-                        isCompact
-                        isDisabled={pendingCount > 0}
-                        onPress={askToFinish}
-                    />
-                }
+                {...(draft ? renderEditorParts(draft) : renderListParts())}
             />
-            {goalActions.draft && (
-                <GoalEditorSheet initialDraft={goalActions.draft} review={review} />
-            )}
             {split.atMs !== null && <SplitDialog record={detail} atMs={split.atMs} split={split} />}
             {statisticsSheet.isOpen && (
                 <StatisticsSheet review={review} onDismiss={statisticsSheet.close} />

@@ -37,7 +37,7 @@ export function MomentCard(props: MomentCardProps): JSX.Element {
                     onPress={props.onPlay}
                     style={styles.summary}
                 >
-                    <Row style={styles.wrapping}>
+                    <View style={styles.heading}>
                         <AppText
                             variant="figureSmall"
                             tone={isStruckOut ? 'muted' : 'text'}
@@ -46,7 +46,7 @@ export function MomentCard(props: MomentCardProps): JSX.Element {
                             {time}
                         </AppText>
                         <TeamLabel color={color} isMuted={isStruckOut} />
-                    </Row>
+                    </View>
                     <AppText variant="caption" tone="muted">
                         {details}
                     </AppText>
@@ -70,7 +70,12 @@ const useStyles = createStyleHook(({ colors }) =>
             paddingVertical: SPACING.sm,
             paddingLeft: SPACING.md,
         },
-        wrapping: { flexWrap: 'wrap', rowGap: 0 },
+        heading: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'center',
+            columnGap: SPACING.sm,
+        },
         struckOut: { textDecorationLine: 'line-through' },
         footer: {
             flexDirection: 'row',

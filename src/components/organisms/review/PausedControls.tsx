@@ -6,12 +6,16 @@ import type { Playback } from '@/hooks/playback/usePlayback'
 import { DARK_THEME, SPACING, ThemeContext } from '@/theme'
 import { videoStyles } from '../video/videoStyles'
 
+/** On a long video, a dp of the scrubber spans more than this. */
+const SKIP_MS = 5000
+
 export interface PausedControlsProps {
     playback: Playback
 }
 
-/** Frame steps, and "Play on" after a clip, in the video's corners, where no goal mouth is. */
+/** Frame steps, and skips or "Play on", in the video's corners, where no goal mouth is. */
 export function PausedControls({ playback }: PausedControlsProps): JSX.Element {
+    const skip = (deltaMs: number): void => playback.seekTo(playback.clock.getTimeMs() + deltaMs)
     return (
         <ThemeContext value={DARK_THEME}>
             <View style={[videoStyles.overlay, styles.controls]}>
@@ -29,7 +33,7 @@ export function PausedControls({ playback }: PausedControlsProps): JSX.Element {
                         onPress={() => playback.stepFrame(1)}
                     />
                 </View>
-                {playback.endedClip && (
+                {playback.endedClip ? (
                     <Button
                         variant="text"
                         icon="play"
@@ -38,6 +42,21 @@ export function PausedControls({ playback }: PausedControlsProps): JSX.Element {
                         onPress={playback.play}
                         style={videoStyles.pill}
                     />
+                ) : (
+                    <View style={[videoStyles.pill, styles.steps]}>
+                        <IconButton
+                            icon="rewind-5"
+                            label="Back 5 seconds"
+                            tone="text"
+                            onPress={() => skip(-SKIP_MS)}
+                        />
+                        <IconButton
+                            icon="fast-forward-5"
+                            label="Forward 5 seconds"
+                            tone="text"
+                            onPress={() => skip(SKIP_MS)}
+                        />
+                    </View>
                 )}
             </View>
         </ThemeContext>

@@ -10,7 +10,8 @@ import { Timeline, type TimelineProps } from './Timeline'
 export interface PlaybackControlsProps extends TimelineProps {
     /** Without a video only the timeline is shown, which still sets the time of an added goal. */
     hasVideo: boolean
-    fullScreen: Toggle
+    /** Null while full screen is not offered. */
+    fullScreen: Toggle | null
 }
 
 export function PlaybackControls(props: PlaybackControlsProps): JSX.Element {
@@ -54,12 +55,14 @@ export function PlaybackControls(props: PlaybackControlsProps): JSX.Element {
                     {`${rate}×`}
                 </AppText>
             </Touchable>
-            <IconButton
-                icon={fullScreen.isOpen ? 'fullscreen-exit' : 'fullscreen'}
-                label={fullScreen.isOpen ? 'Exit full screen' : 'Full screen'}
-                tone="text"
-                onPress={fullScreen.isOpen ? fullScreen.close : fullScreen.open}
-            />
+            {fullScreen && (
+                <IconButton
+                    icon={fullScreen.isOpen ? 'fullscreen-exit' : 'fullscreen'}
+                    label={fullScreen.isOpen ? 'Exit full screen' : 'Full screen'}
+                    tone="text"
+                    onPress={fullScreen.isOpen ? fullScreen.close : fullScreen.open}
+                />
+            )}
         </View>
     )
 }

@@ -60,7 +60,7 @@ export function ReviewHeader({ review }: ReviewHeaderProps): JSX.Element {
             <IconButton
                 icon="undo"
                 label="Undo"
-                isDisabled={!goalActions.canUndo}
+                isDisabled={!goalActions.canUndo || goalActions.draft !== null}
                 onPress={goalActions.undo}
             />
             <UnfinishedSetMenu

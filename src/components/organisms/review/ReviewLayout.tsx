@@ -8,17 +8,22 @@ import { VideoBackdrop } from '../video/VideoBackdrop'
 /** The most that the video takes of the window's height, so that the list keeps some rows. */
 const MAX_VIDEO_SHARE = { upright: 0.3, unfolded: 0.52 }
 
-export interface ReviewLayoutProps {
+/** What is shown beside or under the video. */
+export interface PanelParts {
+    score: ReactNode
+    /** The goal list, or the goal editor. */
+    list: ReactNode
+    secondaryButton: ReactNode
+    primaryButton: ReactNode
+}
+
+export interface ReviewLayoutProps extends PanelParts {
     aspectRatio: number
     isFullScreen: boolean
     header: ReactNode
     video: ReactNode
     controls: ReactNode
-    score: ReactNode
-    list: ReactNode
     fullScreenActions: ReactNode
-    addButton: ReactNode
-    finishButton: ReactNode
 }
 
 function getVideoSize({ width, height, isUnfolded }: Layout, aspectRatio: number): ViewStyle {
@@ -36,7 +41,7 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
     const layout = useLayout()
     const isSideBySide = layout.isLandscape && !layout.isUnfolded
     const isVideoFlexible = isSideBySide || isFullScreen
-    const score = <View style={styles.score}>{props.score}</View>
+    const score = props.score && <View style={styles.score}>{props.score}</View>
 
     function renderPanels(): JSX.Element {
         if (layout.isUnfolded) {
@@ -46,8 +51,8 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
                         {controls}
                         {score}
                         <View style={styles.paneButtons}>
-                            {props.addButton}
-                            {props.finishButton}
+                            {props.secondaryButton}
+                            {props.primaryButton}
                         </View>
                     </View>
                     <View style={[styles.fill, styles.listPane]}>{list}</View>
@@ -61,8 +66,8 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
                 {list}
                 <View style={styles.bar}>
                     <BottomBar>
-                        {props.addButton}
-                        {props.finishButton}
+                        {props.secondaryButton}
+                        {props.primaryButton}
                     </BottomBar>
                 </View>
             </View>

@@ -22,7 +22,7 @@ export interface ReviewListProps {
 export function ReviewList({ review }: ReviewListProps): JSX.Element {
     const { items, selection, detail, statistics } = review
     const listRef = useRef<FlashListRef<ReviewItem>>(null)
-    const [{ width }, handleLayout] = useMeasuredSize()
+    const [{ width, height }, handleLayout] = useMeasuredSize()
     const [isLoaded, setIsLoaded] = useState(false)
     const isCompact = width / useWindowDimensions().fontScale < MIN_LABELED_WIDTH
     const isAnimated = !useReducedMotion()
@@ -39,7 +39,7 @@ export function ReviewList({ review }: ReviewListProps): JSX.Element {
             })
         })
         return () => cancelAnimationFrame(frameId)
-    }, [isLoaded, selectedIndex, isAnimated])
+    }, [isLoaded, selectedIndex, isAnimated, height])
 
     const emptyNotice = (
         <View style={styles.item}>

@@ -37,5 +37,5 @@ export function SplitSuggestionRow(props: SplitSuggestionRowProps): JSX.Element 
 }
 
 const styles = StyleSheet.create({
-    actions: { flexWrap: 'wrap', rowGap: 0, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+    actions: { flexWrap: 'wrap', marginTop: -SPACING.xs, marginBottom: -SPACING.md },
 })

@@ -1,9 +1,8 @@
 import clamp from 'lodash/clamp'
 import type { JSX } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { IconButton } from '@/components/atoms/IconButton'
-import { Row } from '@/components/atoms/Row'
 import type { TimeRange } from '@/types'
 import { formatVideoTime } from '@/utils/formatTime'
 
@@ -34,17 +33,23 @@ export function TimeStepper({ tMs, bounds, onChange }: TimeStepperProps): JSX.El
             />
         ))
     return (
-        <Row style={styles.stepper}>
+        <View style={styles.stepper}>
             {renderSteps(EARLIER_STEPS)}
-            <AppText aria-live="polite" variant="figure" align="center" style={styles.time}>
+            <AppText
+                aria-live="polite"
+                variant="figureSmall"
+                maxFontSizeMultiplier={1.2}
+                align="center"
+                style={styles.time}
+            >
                 {`${formatVideoTime(tMs)}.${Math.floor(tMs / 100) % 10}`}
             </AppText>
             {renderSteps(LATER_STEPS)}
-        </Row>
+        </View>
     )
 }
 
 const styles = StyleSheet.create({
-    stepper: { columnGap: 0 },
+    stepper: { flexDirection: 'row', alignItems: 'center' },
     time: { flex: 1, fontVariant: ['tabular-nums'] },
 })
