@@ -1,8 +1,8 @@
 import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useLayout } from '@/hooks/useLayout'
 import { SPACING } from '@/theme'
 import { PaneRow } from './PaneRow'
-import { useHasPanes } from './useHasPanes'
 
 export interface CardStackProps {
     cards: readonly ReactNode[]
@@ -20,7 +20,7 @@ function renderColumn(cards: readonly ReactNode[]): JSX.Element {
 
 /** Cards in one column, or alternating between two panes, so that none lies on the hinge. */
 export function CardStack({ cards }: CardStackProps): JSX.Element {
-    if (!useHasPanes()) {
+    if (!useLayout().hasPanes) {
         return renderColumn(cards)
     }
     const columns = [0, 1].map(column => cards.filter((_card, index) => index % 2 === column))

@@ -2,6 +2,7 @@ import { useMemo, useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Notice } from '@/components/molecules/Notice'
+import { useLayout } from '@/hooks/useLayout'
 import { summarizeTempo, TEMPO_SCOPES, type TempoScope } from '@/statistics'
 import { SPACING } from '@/theme'
 import { RemarksCard } from './cards/RemarksCard'
@@ -10,7 +11,6 @@ import { PaneRow } from './PaneRow'
 import type { ReportFilters, ReportSubject, ReportSubjects } from './reportSubject'
 import { SECTIONS, type SectionKey } from './sections'
 import { TempoScopeChips } from './TempoScopeChips'
-import { useHasPanes } from './useHasPanes'
 
 export interface ReportSectionProps {
     section: SectionKey
@@ -37,7 +37,7 @@ function getInitialScope(subjects: ReportSubjects): TempoScope {
 /** The cards of one section, without scrolling. With two panes, each team takes one. */
 export function ReportSection({ section, subjects }: ReportSectionProps): JSX.Element {
     const { cards, listRemarks, requiredRod } = SECTIONS[section]
-    const hasTeamPanes = useHasPanes() && subjects.length > 1
+    const hasTeamPanes = useLayout().hasPanes && subjects.length > 1
     const remarksByPane = useMemo(() => {
         const panes = hasTeamPanes ? subjects.map(subject => [subject]) : [subjects]
         return panes.map(shown => listRemarks?.(subjects, shown) ?? [])

@@ -1,10 +1,10 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useLayout } from '@/hooks/useLayout'
 import { SPACING } from '@/theme'
 import { PaneHeaders } from './PaneHeaders'
 import { Scoreboard, type ReportTeams } from './Scoreboard'
 import { SectionTabs, type SectionTab } from './SectionTabs'
-import { useHasPanes } from './useHasPanes'
 
 export interface TeamReportProps {
     teams: ReportTeams
@@ -13,7 +13,7 @@ export interface TeamReportProps {
 
 /** The body of a two-team report: the score, in one row or over each pane, and the tabs. */
 export function TeamReport({ teams, tabs }: TeamReportProps): JSX.Element {
-    const hasPanes = useHasPanes()
+    const { hasPanes } = useLayout()
     return (
         <>
             {!hasPanes && (

@@ -6,12 +6,12 @@ import { Button } from '@/components/atoms/Button'
 import { Row } from '@/components/atoms/Row'
 import { EmptyState } from '@/components/molecules/EmptyState'
 import { Sheet } from '@/components/molecules/Sheet'
+import { useLayout } from '@/hooks/useLayout'
 import { SPACING } from '@/theme'
 import { SIDES } from '@/types'
 import { formatScore } from '@/utils/formatNumber'
 import { PaneRow } from '../PaneRow'
 import type { SetReportData } from '../set/setReportData'
-import { useHasPanes } from '../useHasPanes'
 import { RallyCard } from './RallyCard'
 import { RallyReplay } from './RallyReplay'
 import { listRallyItems, type RallyItem } from './rallyText'
@@ -33,7 +33,7 @@ function hasReplay({ rally }: RallyItem): boolean {
 
 /** Every rally in order. With two panes, a rally stands under the team that scored or served. */
 export function RallyList({ report }: RallyListProps): JSX.Element {
-    const hasPanes = useHasPanes()
+    const { hasPanes } = useLayout()
     const items = useMemo(() => listRallyItems(report), [report])
     const replayItems = items.filter(hasReplay)
     const [replayIndex, setReplayIndex] = useState(-1)
