@@ -145,3 +145,14 @@ test('a recording under 20 seconds is refused, and deleted on request', async ({
     await pressButton(page, 'Delete video')
     await expect.poll(() => app.listVideoFiles()).toEqual([])
 })
+
+test('going back from "Calibrate now" leads to the list of sets', async ({ page }) => {
+    await startRecording(page)
+    await pressButton(page, 'Stop')
+    await pressButton(page, 'Calibrate now')
+    await expect(page.getByRole('slider', { name: 'Corner 1' })).toBeVisible()
+
+    await pressButton(page, 'Back')
+
+    await expect(page.getByRole('heading', { name: 'Sets' })).toBeVisible()
+})

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test'
 import type { AppDriver } from './appDriver'
+import { getButton } from './review'
 import { enterFirstSingles } from './setupForm'
 
 export function pressButton(page: Page, name: string): Promise<void> {
-    return page.getByRole('button', { name, exact: true }).click()
+    return getButton(page, name).click()
 }
 
 /** Starts a fresh install and opens Capture for Ana against Ben. */

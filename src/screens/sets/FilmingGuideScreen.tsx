@@ -12,14 +12,14 @@ import { MountCard } from '@/components/organisms/guide/MountCard'
 import { useLayout } from '@/hooks/useLayout'
 
 export function FilmingGuideScreen(): JSX.Element {
-    const { isUnfolded } = useLayout()
+    const { hasPanes } = useLayout()
     const ruleCards = FILMING_RULES.map((rule, index) => (
         <FilmingRuleCard rule={rule} ruleNumber={index + 1} />
     ))
     return (
         <Screen>
             <ScreenHeader title="Filming guide" />
-            <ScrollContent isFullWidth={isUnfolded}>
+            <ScrollContent isFullWidth={hasPanes}>
                 <SectionLabel>Where to mount the phone</SectionLabel>
                 <Panes
                     first={<MountCard cameraPosition="overhead" />}
@@ -31,7 +31,7 @@ export function FilmingGuideScreen(): JSX.Element {
                 ))}
                 <Notice
                     icon="movie-open-check-outline"
-                    tone="link"
+                    tone="accent"
                     title="Videos that work"
                     message="From 20 seconds to 2 hours long, with 30 frames per second or more, up to 4K. No sound is needed."
                 />
