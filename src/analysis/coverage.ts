@@ -2,8 +2,8 @@ import { sum } from 'd3-array'
 import { TABLE_RODS, type TimeRange, type TrackingCoverage } from '@/types'
 import { findBreaks, trimToActivity } from './breaks'
 import { getZoneIndex, ZONE_COUNT } from './geometry/zones'
+import { MIN_ABSENCE_MS } from './path/hiddenBall'
 import { removeStaticSpots } from './staticSpots'
-import { MIN_ABSENCE_MS } from './stoppages'
 import type { Track } from './track'
 
 /** Frame counts by zone index. */

@@ -1,10 +1,11 @@
 import type { Goal, Possession, TimeRange } from '@/types'
-import { completeScoringTouch, findScoringTouch } from './goals/attribution'
+import { attributeGoal } from './goals/attribution'
 import { findGoalCandidate, type GoalCandidate } from './goals/candidate'
 import { createBallPath, type BallPath } from './path/ballPath'
+import { completeHiddenBall } from './path/hiddenBall'
 import { createPossession } from './possessions/createPossession'
 import { findTouches } from './possessions/touches'
-import { findStoppages, type Stoppage } from './stoppages'
+import { findStoppages, isDeadBall, type Stoppage } from './stoppages'
 import type { IndexRange, Track } from './track'
 
 export interface TrackEvents {
@@ -22,9 +23,9 @@ function splitIntoRallies(path: BallPath, stoppages: readonly Stoppage[]): Rally
     const rallies: Rally[] = []
     let firstIndex = 0
     for (const stoppage of stoppages) {
-        const goal = findGoalCandidate(path, stoppage)
-        if (goal || stoppage.isBallMoved || !stoppage.restartMm) {
-            const { lastIndex } = stoppage.segment
+        const goal = findGoalCandidate(path, firstIndex, stoppage)
+        if (goal || isDeadBall(path, stoppage)) {
+            const { lastIndex } = stoppage
             rallies.push({ firstIndex, lastIndex, goal })
             firstIndex = lastIndex + 1
         }
@@ -51,31 +52,22 @@ export function findEvents(
     breaks: readonly TimeRange[],
     createId: () => string,
 ): TrackEvents {
-    const path = createBallPath(track)
+    const path = completeHiddenBall(track, createBallPath(track))
     const possessions: Possession[] = []
     const goals: Goal[] = []
-    for (const rally of splitIntoRallies(path, findStoppages(track, path))) {
-        const { goal } = rally
-        const touches = findTouches(path, rally)
-        const scoringTouch = goal && findScoringTouch(touches, goal)
-        let scoringPossession: Possession | null = null
-        let isRestart = true
-        for (const touch of touches) {
-            const context = { isRestart, breaks }
-            if (goal && touch === scoringTouch) {
-                scoringPossession = createPossession(path, completeScoringTouch(touch, goal), {
-                    ...context,
-                    id: createId(),
-                })
-                possessions.push(scoringPossession)
-                isRestart = false
-            } else if (touch.kind !== 'deflection') {
-                possessions.push(createPossession(path, touch, { ...context, id: createId() }))
-                isRestart = false
-            }
-        }
+    for (const { goal, ...rally } of splitIntoRallies(path, findStoppages(track, path))) {
+        const allTouches = findTouches(path, rally)
+        const { touches, scoringTouch } = goal
+            ? attributeGoal(path, allTouches, goal)
+            : { touches: allTouches, scoringTouch: null }
+        const countedTouches = touches.filter(touch => touch.kind !== 'deflection')
+        const rallyPossessions = countedTouches.map((touch, index) =>
+            createPossession(path, touch, { id: createId(), isRestart: index === 0, breaks }),
+        )
+        possessions.push(...rallyPossessions)
         if (goal) {
-            goals.push(createGoal(createId(), goal, scoringPossession))
+            const source = scoringTouch && rallyPossessions[countedTouches.indexOf(scoringTouch)]
+            goals.push(createGoal(createId(), goal, source))
         }
     }
     return { possessions, goals }

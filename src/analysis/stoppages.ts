@@ -1,65 +1,107 @@
 import { TABLE_LENGTH_MM, type Point, type TimeRange } from '@/types'
 import { findStillIntervals } from './breaks'
+import { isInsideGoal } from './geometry/goalMouth'
 import { getZoneIndex } from './geometry/zones'
 import { computeDistanceMm, getPositionMm, type BallPath } from './path/ballPath'
+import { isGapEstimated, MIN_ABSENCE_MS, MIN_STRUCK_SPEED_MPS } from './path/hiddenBall'
 import { measureLocalVelocity } from './path/motion'
-import type { IndexRange, Track } from './track'
+import type { Track } from './track'
 
-/** Nobody fetches and serves a ball faster than this. */
-export const MIN_ABSENCE_MS = 1000
 /** A ball that comes back within this distance may have been hidden all the time. */
-const MAX_HIDDEN_TRAVEL_MM = 120
-/** A ball that comes back this fast along the table was played while hidden, not served. */
-const MIN_PLAYED_SPEED_MPS = 1
+const MAX_HIDDEN_TRAVEL_MM = 200
+const MIN_REBOUND_SPEED_MPS = 0.4
 const VELOCITY_WINDOW_MS = 100
 const MIN_STILL_MS = 700
 
-/** An absence of the ball, or the end of the video. */
-export interface Stoppage extends TimeRange {
-    /** The samples since the previous stoppage. */
-    segment: IndexRange
-    /** Where the ball is next seen. Null at the end of the video. */
-    restartMm: Point | null
-    /** It comes back at rest or rolling, and not where it disappeared. */
-    isBallMoved: boolean
-    /** The players let go of the rods at some time during it. */
-    hasStillRods: boolean
+/** Where and how the ball comes back after a stoppage. */
+export interface Reappearance {
+    positionMm: Point
+    /** It is near its last position, or in flight, or the tracker kept an estimate of it. */
+    isContinuous: boolean
+    isEstimated: boolean
+    isInSameZone: boolean
 }
 
-function isBallMoved(path: BallPath, lastIndex: number): boolean {
+/** An absence of the ball, or the end of the video. */
+export interface Stoppage extends TimeRange {
+    /** The last sample before it. */
+    lastIndex: number
+    /** Null at the end of the video. */
+    reappearance: Reappearance | null
+    /** When the players first let go of the rods during it. */
+    rodsStillMs: number | null
+}
+
+function describeReappearance(track: Track, path: BallPath, lastIndex: number): Reappearance {
     const nextIndex = lastIndex + 1
     const scan = { fromIndex: nextIndex, toIndex: path.sampleCount - 1 }
+    const velocity = measureLocalVelocity(path, scan, Infinity, VELOCITY_WINDOW_MS)
+    const isEstimated = isGapEstimated(track, path, lastIndex)
     const [lastZoneIndex, nextZoneIndex] = [lastIndex, nextIndex].map(index =>
         getZoneIndex(path.xMm[index] / TABLE_LENGTH_MM),
     )
+    return {
+        positionMm: getPositionMm(path, nextIndex),
+        isContinuous:
+            isEstimated ||
+            computeDistanceMm(path, lastIndex, nextIndex) <= MAX_HIDDEN_TRAVEL_MM ||
+            Math.abs(velocity.x) >= MIN_STRUCK_SPEED_MPS,
+        isEstimated,
+        isInSameZone: lastZoneIndex === nextZoneIndex,
+    }
+}
+
+function createStoppage(track: Track, path: BallPath, lastIndex: number): Stoppage {
+    const isVideoEnd = lastIndex === path.sampleCount - 1
+    const range = {
+        startMs: path.timesMs[lastIndex],
+        endMs: isVideoEnd ? path.endMs : path.timesMs[lastIndex + 1],
+    }
+    return {
+        ...range,
+        lastIndex,
+        reappearance: isVideoEnd ? null : describeReappearance(track, path, lastIndex),
+        rodsStillMs: findStillIntervals(track.slice(range), MIN_STILL_MS)[0]?.startMs ?? null,
+    }
+}
+
+/** Whether the track jumps from a ball inside a goal to something that did not fly out of it. */
+function isLostInGoal(path: BallPath, index: number): boolean {
+    const scan = { fromIndex: index + 1, toIndex: path.sampleCount - 1 }
+    const { x } = measureLocalVelocity(path, scan, 0, 0)
     return (
-        lastZoneIndex !== nextZoneIndex &&
-        computeDistanceMm(path, lastIndex, nextIndex) > MAX_HIDDEN_TRAVEL_MM &&
-        Math.abs(measureLocalVelocity(path, scan, Infinity, VELOCITY_WINDOW_MS).x) <
-            MIN_PLAYED_SPEED_MPS
+        isInsideGoal(getPositionMm(path, index)) &&
+        computeDistanceMm(path, index, index + 1) > MAX_HIDDEN_TRAVEL_MM &&
+        Math.abs(x) < MIN_REBOUND_SPEED_MPS
     )
 }
 
 export function findStoppages(track: Track, path: BallPath): Stoppage[] {
-    const { sampleCount, timesMs } = path
+    const { sampleCount, timesMs, xMm } = path
     const stoppages: Stoppage[] = []
-    let firstIndex = 0
     for (let index = 0; index < sampleCount; index++) {
-        const isLast = index === sampleCount - 1
-        if (isLast || timesMs[index + 1] - timesMs[index] >= MIN_ABSENCE_MS) {
-            const range = {
-                startMs: timesMs[index],
-                endMs: isLast ? path.endMs : timesMs[index + 1],
-            }
-            stoppages.push({
-                ...range,
-                segment: { firstIndex, lastIndex: index },
-                restartMm: isLast ? null : getPositionMm(path, index + 1),
-                isBallMoved: !isLast && isBallMoved(path, index),
-                hasStillRods: findStillIntervals(track.slice(range), MIN_STILL_MS).length > 0,
-            })
-            firstIndex = index + 1
+        const gapMs = index < sampleCount - 1 ? timesMs[index + 1] - timesMs[index] : Infinity
+        if (
+            gapMs >= MIN_ABSENCE_MS ||
+            ((xMm[index] < 0 || xMm[index] > TABLE_LENGTH_MM) && isLostInGoal(path, index))
+        ) {
+            stoppages.push(createStoppage(track, path, index))
         }
     }
     return stoppages
+}
+
+/** Whether a new rally follows even without a goal. A time-out on one rod is no dead ball. */
+export function isDeadBall(
+    path: BallPath,
+    { lastIndex, reappearance, rodsStillMs }: Stoppage,
+): boolean {
+    if (!reappearance) {
+        return true
+    }
+    const scan = { fromIndex: lastIndex, toIndex: 0 }
+    const { x, y } = measureLocalVelocity(path, scan, Infinity, VELOCITY_WINDOW_MS)
+    const hasLeftTable = Math.hypot(x, y) >= MIN_STRUCK_SPEED_MPS && rodsStillMs !== null
+    const { isContinuous, isEstimated, isInSameZone } = reappearance
+    return !isEstimated && (hasLeftTable || !(isContinuous || isInSameZone))
 }

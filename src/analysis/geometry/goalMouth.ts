@@ -1,5 +1,7 @@
-import { GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
+import { BALL_DIAMETER_MM, GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 import type { BySide, Point, Side } from '@/types'
+
+const MIN_INSIDE_DEPTH_MM = 10
 
 /** The sign of x in which a team attacks. */
 export const ATTACK_DIRECTIONS: BySide<1 | -1> = { A: 1, B: -1 }
@@ -23,4 +25,10 @@ export function computeMissMm(yMm: number): number {
 export function projectToGoalLine(positionMm: Point, velocityMps: Point, team: Side): Point {
     const x = getGoalLineMm(team)
     return { x, y: positionMm.y + ((x - positionMm.x) * velocityMps.y) / velocityMps.x }
+}
+
+/** Whether the ball is farther past a goal line than an error of the corners could put it. */
+export function isInsideGoal({ x, y }: Point): boolean {
+    const depthMm = Math.max(-x, x - TABLE_LENGTH_MM)
+    return depthMm >= MIN_INSIDE_DEPTH_MM && computeMissMm(y) < BALL_DIAMETER_MM / 2
 }

@@ -1,27 +1,67 @@
 import { ATTACK_DIRECTIONS } from '../geometry/goalMouth'
+import type { BallPath } from '../path/ballPath'
+import { findLastStationaryMs } from '../possessions/createPossession'
 import { MIN_SHOT_SPEED_MPS } from '../possessions/release'
 import type { Touch } from '../possessions/touches'
 import type { GoalCandidate } from './candidate'
 
-/** Returns the touch that sent the ball in. The conceding team's deflections do not count. */
-export function findScoringTouch(touches: readonly Touch[], goal: GoalCandidate): Touch | null {
-    const earlierTouches = touches.filter(
-        touch =>
-            touch.release.tMs <= goal.tMs && (touch.kind === 'control' || touch.side === goal.team),
+/** A ball that trickles in off the goalie or the post was never under the goalie's control. */
+function isDeflectedIn(path: BallPath, touch: Touch, goal: GoalCandidate): boolean {
+    return (
+        touch.side !== goal.team &&
+        (touch.kind !== 'control' ||
+            (touch.rod === 'goalie' && findLastStationaryMs(path, touch) === null))
     )
-    return earlierTouches.at(-1) ?? null
 }
 
-/** Returns `touch` with its flight ending in `goal`. */
-export function completeScoringTouch(touch: Touch, goal: GoalCandidate): Touch {
-    const flight = { ...touch.flight, endMm: goal.crossingMm }
-    if (touch.side !== goal.team) {
-        return { ...touch, flight }
+function completeUnseenShot(touch: Touch, goal: GoalCandidate): Touch {
+    const velocityMps = {
+        x: MIN_SHOT_SPEED_MPS * ATTACK_DIRECTIONS[goal.team],
+        y: 0,
+        isExact: false,
     }
-    if (flight.velocityMps.x === 0) {
-        // No frame shows the flight, so it was at least as fast as a shot.
-        const x = MIN_SHOT_SPEED_MPS * ATTACK_DIRECTIONS[goal.team]
-        flight.velocityMps = { x, y: 0, isExact: false }
+    const isReleaseHidden = goal.tMs > touch.release.tMs
+    return {
+        ...touch,
+        release: { ...touch.release, tMs: goal.tMs },
+        // The estimated time of a hidden release is too rough for a tempo sample.
+        firstControlMs: isReleaseHidden ? null : touch.firstControlMs,
+        flight: { ...touch.flight, velocityMps },
     }
-    return { ...touch, flight, releaseType: 'shot' }
+}
+
+function completeScoringTouch(touch: Touch, goal: GoalCandidate): Touch {
+    const scoringTouch: Touch = {
+        ...touch,
+        kind: touch.kind === 'deflection' ? 'firstTimeShot' : touch.kind,
+        releaseType: touch.side === goal.team ? 'shot' : 'controlLoss',
+        flight: { ...touch.flight, endMm: goal.crossingMm },
+    }
+    const isShotUnseen = touch.side === goal.team && touch.flight.velocityMps.x === 0
+    return isShotUnseen ? completeUnseenShot(scoringTouch, goal) : scoringTouch
+}
+
+export interface AttributedTouches {
+    touches: Touch[]
+    /** The one of `touches` that sent the ball in. */
+    scoringTouch: Touch | null
+}
+
+/** Finds the touch that scored `goal`, and drops the conceding team's deflections after it. */
+export function attributeGoal(
+    path: BallPath,
+    touches: readonly Touch[],
+    goal: GoalCandidate,
+): AttributedTouches {
+    const earlierTouches = touches.filter(touch => touch.start.tMs <= goal.tMs)
+    const laterTouches = goal.type === 'inOut' ? touches.slice(earlierTouches.length) : []
+    let source = earlierTouches.pop()
+    while (source && isDeflectedIn(path, source, goal)) {
+        source = earlierTouches.pop()
+    }
+    const scoringTouch = source ? completeScoringTouch(source, goal) : null
+    return {
+        touches: [...earlierTouches, ...(scoringTouch ? [scoringTouch] : []), ...laterTouches],
+        scoringTouch,
+    }
 }

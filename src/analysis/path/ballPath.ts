@@ -1,5 +1,5 @@
+import { bisectLeft } from 'd3-array'
 import { TABLE_LENGTH_MM, TABLE_WIDTH_MM, type Point } from '@/types'
-import { computeMissMm } from '../geometry/goalMouth'
 import type { Track } from '../track'
 
 /** Above about 80 fps, position noise would exceed the movement between two samples. */
@@ -22,6 +22,12 @@ export interface BallPath {
     endMs: number
 }
 
+export interface Sample {
+    tMs: number
+    xMm: number
+    yMm: number
+}
+
 /** 1 is toward larger values (of x, or of time), -1 toward smaller ones. */
 export type Sign = 1 | -1
 
@@ -42,14 +48,13 @@ export function createBallPath(track: Track): BallPath {
         }
         const tMs = track.getTimeMs(index)
         const x = track.getX(index)
-        const sampleYMm = track.getY(index) * TABLE_WIDTH_MM
-        if ((x > 0 && x < 1) || computeMissMm(sampleYMm) > 0) {
+        if (x > 0 && x < 1) {
             lastOnFieldMs = tMs
         }
         if (tMs >= nextSampleMs && tMs - lastOnFieldMs <= MAX_TIME_IN_GOAL_MS) {
             timesMs[sampleCount] = tMs
             xMm[sampleCount] = x * TABLE_LENGTH_MM
-            yMm[sampleCount] = sampleYMm
+            yMm[sampleCount] = track.getY(index) * TABLE_WIDTH_MM
             sampleCount++
             nextSampleMs = tMs + MIN_SAMPLE_INTERVAL_MS
         }
@@ -70,6 +75,35 @@ function computeSampleIntervalMs(track: Track): number {
     return frameIntervalMs > 0
         ? frameIntervalMs * Math.ceil(MIN_SAMPLE_INTERVAL_MS / frameIntervalMs)
         : MIN_SAMPLE_INTERVAL_MS
+}
+
+/** Returns the index of the first sample at or after `tMs`, or `sampleCount` if there is none. */
+export function findSampleIndex(path: BallPath, tMs: number): number {
+    return bisectLeft(path.timesMs, tMs, 0, path.sampleCount)
+}
+
+/** Returns a copy of `path` that also holds `samples`, which are in time order. */
+export function insertSamples(path: BallPath, samples: readonly Sample[]): BallPath {
+    const sampleCount = path.sampleCount + samples.length
+    const indexes = samples.map(({ tMs }) => findSampleIndex(path, tMs))
+    const mergeValues = (values: Float32Array, field: keyof Sample): Float32Array => {
+        const merged = new Float32Array(sampleCount)
+        let startIndex = 0
+        indexes.forEach((index, insertedCount) => {
+            merged.set(values.subarray(startIndex, index), startIndex + insertedCount)
+            merged[index + insertedCount] = samples[insertedCount][field]
+            startIndex = index
+        })
+        merged.set(values.subarray(startIndex, path.sampleCount), startIndex + samples.length)
+        return merged
+    }
+    return {
+        ...path,
+        sampleCount,
+        timesMs: mergeValues(path.timesMs, 'tMs'),
+        xMm: mergeValues(path.xMm, 'xMm'),
+        yMm: mergeValues(path.yMm, 'yMm'),
+    }
 }
 
 export function getPositionMm(path: BallPath, index: number): Point {

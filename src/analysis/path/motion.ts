@@ -1,5 +1,5 @@
 import type { Point } from '@/types'
-import { computeElapsedMs, computeVelocityMps, getSign, type BallPath, type Sign } from './ballPath'
+import { computeElapsedMs, computeVelocityMps, getSign, type BallPath } from './ballPath'
 
 /** A movement that exceeds the noise of a tracked position. */
 const MIN_MOVEMENT_MM = 6
@@ -8,10 +8,15 @@ const MAX_CONTROL_SPEED_MPS = 0.5
 /** Friction slows a ball less than this across one zone, so such a drop is a touch. */
 const STALL_SPEED_RATIO = 0.3
 const MIN_STALL_SPEED_MPS = 0.03
-/** Long enough to average out noise, short enough to leave out friction. */
-const VELOCITY_WINDOW_MS = 120
-/** A step below this share of the speed so far contains a collision. */
-const MIN_FREE_STEP_RATIO = 0.75
+/** A figure that covers part of the ball shifts its position, so a stall must also last. */
+const MIN_STALL_MS = 100
+/** A flight's speed is measured over this distance, or for a slow ball over this time. */
+const FLIGHT_DISTANCE_MM = 50
+const FLIGHT_WINDOW_MS = 120
+/** A figure may move the ball this far before it strikes it. */
+const MAX_WIND_UP_MM = 30
+/** A flight that keeps this share of its speed over three steps has one step without a collision. */
+const MIN_FREE_FLIGHT_RATIO = 0.6
 
 /** A scan of the path that begins at `fromIndex` and ends at `toIndex`, which may be earlier. */
 export interface Scan {
@@ -19,33 +24,72 @@ export interface Scan {
     toIndex: number
 }
 
+/** Returns how far the ball advances along the unit vector `direction` between two samples. */
+function computeAdvanceMm(path: BallPath, index: number, other: number, direction: Point): number {
+    return (
+        (path.xMm[other] - path.xMm[index]) * direction.x +
+        (path.yMm[other] - path.yMm[index]) * direction.y
+    )
+}
+
+/** Returns the first sample toward `limitIndex` that is `windowMs` from `fromIndex`. */
+function findWindowEnd(
+    path: BallPath,
+    fromIndex: number,
+    limitIndex: number,
+    windowMs: number,
+): number {
+    const step = getSign(limitIndex - fromIndex)
+    let index = fromIndex + step
+    while (index !== limitIndex && computeElapsedMs(path, fromIndex, index) < windowMs) {
+        index += step
+    }
+    return index
+}
+
+function findFarthestIndex(path: BallPath, { fromIndex, toIndex }: Scan, direction: Point): number {
+    const step = getSign(toIndex - fromIndex)
+    let farthestIndex = fromIndex
+    for (let index = fromIndex; index !== toIndex; index += step) {
+        if (computeAdvanceMm(path, farthestIndex, index, direction) > 0) {
+            farthestIndex = index
+        }
+    }
+    return farthestIndex
+}
+
 /**
  * Returns the first sample of `scan` at which a ball that moves at `velocityMps` stops advancing
  * in that direction, or null if it never does. A backward scan finds where the movement began.
  */
 export function findStallIndex(path: BallPath, scan: Scan, velocityMps: Point): number | null {
-    const { timesMs, xMm, yMm } = path
     const step = getSign(scan.toIndex - scan.fromIndex)
     const speedMps = Math.hypot(velocityMps.x, velocityMps.y)
+    const direction = { x: (velocityMps.x * step) / speedMps, y: (velocityMps.y * step) / speedMps }
     const stallSpeedMps = Math.min(
         MAX_CONTROL_SPEED_MPS,
         Math.max(MIN_STALL_SPEED_MPS, speedMps * STALL_SPEED_RATIO),
     )
     const windowMs = MIN_MOVEMENT_MM / stallSpeedMps
-    let windowIndex = scan.fromIndex
+    const longWindowMs = Math.max(MIN_STALL_MS, windowMs)
+    const isStalled = (index: number, other: number): boolean =>
+        computeAdvanceMm(path, index, other, direction) <
+        stallSpeedMps * computeElapsedMs(path, index, other)
     for (let index = scan.fromIndex; index !== scan.toIndex; index += step) {
-        while (
-            windowIndex !== scan.toIndex &&
-            (timesMs[windowIndex] - timesMs[index]) * step < windowMs
+        const windowIndex = findWindowEnd(path, index, scan.toIndex, windowMs)
+        if (
+            isStalled(index, windowIndex) &&
+            isStalled(index, findWindowEnd(path, index, scan.toIndex, longWindowMs))
         ) {
-            windowIndex += step
-        }
-        const advanceMm =
-            ((xMm[windowIndex] - xMm[index]) * velocityMps.x +
-                (yMm[windowIndex] - yMm[index]) * velocityMps.y) /
-            speedMps
-        if (advanceMm / (timesMs[windowIndex] - timesMs[index]) < stallSpeedMps) {
-            return index
+            // The window may hold a rebound, up to which the ball still advanced.
+            const farthestIndex = findFarthestIndex(
+                path,
+                { fromIndex: index, toIndex: windowIndex },
+                direction,
+            )
+            const isRebound =
+                computeAdvanceMm(path, windowIndex, farthestIndex, direction) > MIN_MOVEMENT_MM
+            return isRebound ? farthestIndex : index
         }
     }
     return null
@@ -89,24 +133,31 @@ export function measureFlightVelocity(path: BallPath, scan: Scan): FlightVelocit
     if (fromIndex === toIndex) {
         return { x: 0, y: 0, isExact: false }
     }
-    const step: Sign = getSign(toIndex - fromIndex)
-    const firstIndex = fromIndex + step
-    const partialVelocity = computeVelocityMps(path, fromIndex, firstIndex)
-    const direction = getSign(partialVelocity.x)
-    let velocity = partialVelocity
-    let index = firstIndex
-    while (index !== toIndex && computeElapsedMs(path, firstIndex, index) < VELOCITY_WINDOW_MS) {
-        const stepMm = (path.xMm[index + step] - path.xMm[index]) * step * direction
-        const expectedMm = Math.abs(velocity.x) * computeElapsedMs(path, index, index + step)
-        if (stepMm < expectedMm * MIN_FREE_STEP_RATIO - MIN_MOVEMENT_MM) {
+    const step = getSign(toIndex - fromIndex)
+    const measureFrom = (index: number): Point =>
+        measureLocalVelocity(
+            path,
+            { fromIndex: index, toIndex },
+            FLIGHT_DISTANCE_MM,
+            FLIGHT_WINDOW_MS,
+        )
+    let velocity = measureFrom(fromIndex)
+    const direction = getSign(velocity.x)
+    for (let index = fromIndex + step; index !== toIndex; index += step) {
+        const laterVelocity = measureFrom(index)
+        if (laterVelocity.x * direction > velocity.x * direction) {
+            velocity = laterVelocity
+        }
+        if (
+            Math.abs(path.xMm[index] - path.xMm[fromIndex]) > MAX_WIND_UP_MM ||
+            computeElapsedMs(path, fromIndex, index) > FLIGHT_WINDOW_MS / 2
+        ) {
             break
         }
-        index += step
-        velocity = computeVelocityMps(path, firstIndex, index)
     }
-    const isFaster = velocity.x * direction > partialVelocity.x * direction
-    return {
-        ...(isFaster ? velocity : computeVelocityMps(path, fromIndex, index)),
-        isExact: Math.abs(index - firstIndex) >= 2,
-    }
+    const isExact =
+        Math.abs(toIndex - fromIndex) >= 3 &&
+        computeVelocityMps(path, fromIndex, fromIndex + 3 * step).x / velocity.x >=
+            MIN_FREE_FLIGHT_RATIO
+    return { ...velocity, isExact }
 }

@@ -4,7 +4,7 @@ import { computeElapsedMs, type BallPath, type Sign } from './ballPath'
 import { measureLocalVelocity } from './motion'
 
 /** A wall or a figure returns the ball at about half its speed, or less. */
-export const MAX_RESTITUTION = 0.5
+const MAX_RESTITUTION = 0.5
 const VELOCITY_DISTANCE_MM = 40
 const VELOCITY_WINDOW_MS = 60
 
@@ -12,7 +12,6 @@ export interface Rebound {
     tMs: number
     positionMm: Point
     incomingSpeedMps: number
-    outgoingSpeedMps: number
 }
 
 /** Intersects the incoming and outgoing flights, assuming a turn between `index` and the next. */
@@ -40,7 +39,6 @@ function intersectFlights(
             y: path.yMm[index + 1] - outgoing.y * clampedReturnMs,
         },
         incomingSpeedMps,
-        outgoingSpeedMps,
     }
 }
 
@@ -56,5 +54,8 @@ export function estimateRebound(
 ): Rebound {
     const before = intersectFlights(path, range, extremeIndex - 1, direction)
     const after = intersectFlights(path, range, extremeIndex, direction)
-    return (after.positionMm.x - before.positionMm.x) * direction > 0 ? after : before
+    return {
+        ...((after.positionMm.x - before.positionMm.x) * direction > 0 ? after : before),
+        incomingSpeedMps: Math.max(before.incomingSpeedMps, after.incomingSpeedMps),
+    }
 }

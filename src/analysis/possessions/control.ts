@@ -1,7 +1,7 @@
 import { TABLE_LENGTH_MM, TABLE_RODS } from '@/types'
 import { ATTACK_DIRECTIONS } from '../geometry/goalMouth'
 import { getRodX } from '../geometry/zones'
-import { computeElapsedMs, getSign, type BallPath } from '../path/ballPath'
+import { computeVelocityMps, getSign, type BallPath } from '../path/ballPath'
 import {
     findStallIndex,
     measureFlightVelocity,
@@ -12,16 +12,20 @@ import type { IndexRange } from '../track'
 import type { ZoneVisit } from './zoneVisits'
 
 const MIN_POSSESSION_MS = 150
+/** A ball that averages more along the table between catch and release was only slowed. */
+const MAX_DRIFT_MPS = 0.25
 
-const BORDER_DISTANCE_MM = 15
+const BORDER_DISTANCE_MM = 30
 const BORDER_WINDOW_MS = 200
 /** A ball that is first or last seen below this speed along the table is at rest there. */
 const MIN_ROLLING_SPEED_MPS = 0.1
-/** A longer step between two samples means that the ball was hidden. */
-const MAX_VISIBLE_STEP_MS = 70
 /** A ball that turns this far ahead of a rod was turned by the next one. */
 const MIN_BLOCK_DISTANCE_MM = 55
 const MIN_BLOCKED_SPEED_MPS = 1
+const BLOCK_WINDOW_MS = 70
+/** A ball that crosses a zone within this distance of a constant speed was not touched. */
+const MAX_ROLLING_DEVIATION_MM = 20
+const MIN_CROSSING_MM = 100
 
 /** A sample beside a collision, and the collision's estimated time. */
 export interface Contact {
@@ -49,19 +53,6 @@ export function estimateContact(path: BallPath, restIndex: number, outerIndex: n
     return { index: restIndex, tMs: Math.min(maxMs, Math.max(minMs, tMs)) }
 }
 
-/** Follows a flight along `scan` to its first resting sample, if the ball rests at all. */
-function findRestIndex(path: BallPath, scan: Scan, velocityXMps: number): number | null {
-    const index = findStallIndex(path, scan, { x: velocityXMps, y: 0 })
-    if (index === null) {
-        return null
-    }
-    const nextIndex = index + getSign(scan.toIndex - scan.fromIndex)
-    const isHiddenInFlight =
-        computeElapsedMs(path, index, nextIndex) > MAX_VISIBLE_STEP_MS &&
-        (path.xMm[nextIndex] - path.xMm[index]) * (nextIndex - index) * getSign(velocityXMps) > 0
-    return isHiddenInFlight && nextIndex !== scan.toIndex ? nextIndex : index
-}
-
 /**
  * Finds where the flight across one border of a visit ends or begins. `scan` runs from that border
  * to the other, and `outerIndex` is the end of the rally behind the border.
@@ -79,7 +70,7 @@ function findEdgeIndex(path: BallPath, scan: Scan, outerIndex: number): number |
     if (x === 0 || (!isCrossing && Math.abs(x) < MIN_ROLLING_SPEED_MPS)) {
         return scan.fromIndex
     }
-    return findRestIndex(path, scan, x)
+    return findStallIndex(path, scan, { x, y: 0 })
 }
 
 /** A strike that is blocked at once is seen only as a jump forward before the ball rolls back. */
@@ -90,15 +81,31 @@ function findBlockedStrikeIndex(
 ): number | null {
     const direction = ATTACK_DIRECTIONS[TABLE_RODS[zoneIndex].side]
     const aheadMm = (path.xMm[scan.fromIndex] - getRodX(zoneIndex) * TABLE_LENGTH_MM) * direction
-    const { x } = measureLocalVelocity(path, scan, 2 * BORDER_DISTANCE_MM, MAX_VISIBLE_STEP_MS)
+    const { x } = measureLocalVelocity(path, scan, BORDER_DISTANCE_MM, BLOCK_WINDOW_MS)
     const isBlocked = aheadMm >= MIN_BLOCK_DISTANCE_MM && x * direction >= MIN_BLOCKED_SPEED_MPS
-    return isBlocked ? findRestIndex(path, scan, x) : null
+    return isBlocked ? findStallIndex(path, scan, { x, y: 0 }) : null
+}
+
+/** Noise hides the advance of a very slow ball over a short time, but not over a whole zone. */
+function isRollingThrough(path: BallPath, { firstIndex, lastIndex }: ZoneVisit): boolean {
+    const { timesMs, xMm } = path
+    if (Math.abs(xMm[lastIndex] - xMm[firstIndex]) < MIN_CROSSING_MM) {
+        return false
+    }
+    const velocityMps = computeVelocityMps(path, firstIndex, lastIndex).x
+    for (let index = firstIndex; index < lastIndex; index++) {
+        const expectedMm = xMm[firstIndex] + velocityMps * (timesMs[index] - timesMs[firstIndex])
+        if (Math.abs(xMm[index] - expectedMm) > MAX_ROLLING_DEVIATION_MM) {
+            return false
+        }
+    }
+    return true
 }
 
 /** Returns null unless the ball stops advancing along the table for `MIN_POSSESSION_MS`. */
 export function findControl(path: BallPath, visit: ZoneVisit, rally: IndexRange): Control | null {
     const { firstIndex, lastIndex } = visit
-    if (firstIndex === lastIndex) {
+    if (firstIndex === lastIndex || isRollingThrough(path, visit)) {
         return null
     }
     const forwardScan = { fromIndex: firstIndex, toIndex: lastIndex }
@@ -113,5 +120,7 @@ export function findControl(path: BallPath, visit: ZoneVisit, rally: IndexRange)
         exitIndex
     const start = estimateContact(path, startIndex, rally.firstIndex)
     const release = estimateContact(path, releaseIndex, rally.lastIndex)
-    return release.tMs - start.tMs >= MIN_POSSESSION_MS ? { start, release } : null
+    const durationMs = release.tMs - start.tMs
+    const driftMps = Math.abs(path.xMm[releaseIndex] - path.xMm[startIndex]) / durationMs
+    return durationMs >= MIN_POSSESSION_MS && driftMps <= MAX_DRIFT_MPS ? { start, release } : null
 }

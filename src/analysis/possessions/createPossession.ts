@@ -31,7 +31,7 @@ function toStoredPosition(positionMm: Point): Point {
 }
 
 /** Returns when the ball last came to rest before its release. */
-function findLastStationaryMs(path: BallPath, { start, release }: Touch): number | null {
+export function findLastStationaryMs(path: BallPath, { start, release }: Touch): number | null {
     for (let lastIndex = release.index; lastIndex > start.index; lastIndex--) {
         let index = lastIndex
         while (

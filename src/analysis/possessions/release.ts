@@ -7,7 +7,7 @@ import { estimateRebound } from '../path/rebound'
 import type { IndexRange } from '../track'
 
 /** Below this speed along the table the ball only rolls away. */
-const MIN_STRIKE_SPEED_MPS = 1.3
+const MIN_STRIKE_SPEED_MPS = 1
 /** The same limit for a flight so short that its measured speed is a lower bound. */
 const MIN_INEXACT_STRIKE_SPEED_MPS = 0.6
 export const MIN_SHOT_SPEED_MPS = 4.8
