@@ -7,7 +7,7 @@ export async function loadTournament(
     tournamentId: string,
 ): Promise<TournamentEntry> {
     const tournament = await requireRecord(competitions, tournamentId)
-    const matches = (await competitions.list()).filter(({ parentId }) => parentId === tournamentId)
+    const matches = await competitions.listMatches(tournamentId)
     const summaries = await sets.listSummaries({ tournamentId })
     return { tournament, matches: createMatchEntries(matches, summaries) }
 }
