@@ -38,9 +38,8 @@ export const playerSchema = z.object({
     createdAt: timestampSchema,
 })
 
-export const competitionSchema = z
+export const competitionFormSchema = z
     .object({
-        id: idSchema,
         kind: z.enum(COMPETITION_KINDS),
         name: competitionNameSchema,
         parentId: idSchema.nullable(),
@@ -51,6 +50,8 @@ export const competitionSchema = z
         ({ kind, parentId }) => kind === 'match' || parentId === null,
         'Only a match can be in a tournament',
     )
+
+export const competitionSchema = competitionFormSchema.safeExtend({ id: idSchema })
 
 export const pointSchema = z.object({ x: z.number(), y: z.number() })
 export const cornersSchema = z.tuple([pointSchema, pointSchema, pointSchema, pointSchema])

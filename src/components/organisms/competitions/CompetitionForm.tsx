@@ -11,13 +11,10 @@ import { ScrollContent } from '@/components/molecules/ScrollContent'
 import { FormatField } from '@/components/organisms/setup/FormatField'
 import { useAction } from '@/hooks/useAction'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { competitionSchema } from '@/services/validation'
+import { competitionFormSchema } from '@/services/validation'
 import { useCreateCompetitionMutation, useUpdateCompetitionMutation } from '@/store'
 import type { CompetitionDraft } from '@/types'
 import { CompetitionField } from './CompetitionField'
-
-const formSchema = competitionSchema.omit({ id: true })
-const ROUTES = { match: 'Match', tournament: 'Tournament' } as const
 
 export interface CompetitionFormProps {
     competition: CompetitionDraft
@@ -31,7 +28,7 @@ export function CompetitionForm({ competition }: CompetitionFormProps): JSX.Elem
     const [updateCompetition] = useUpdateCompetitionMutation()
     const { control, handleSubmit, formState } = useForm({
         defaultValues,
-        resolver: zodResolver(formSchema),
+        resolver: zodResolver(competitionFormSchema),
     })
     const name = useController({ control, name: 'name' })
     const { field: date } = useController({ control, name: 'date' })
