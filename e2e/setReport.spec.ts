@@ -175,9 +175,9 @@ test('a set without tracking says that it has no rod statistics', async ({ app, 
 
 test('poor tracking is named with the rod it affects', async ({ app, page }) => {
     const rods = { goalie: 1, defense: 1, midfield: 1, attack: 1 }
-    const coverage = { overall: 0.55, rods: { A: rods, B: { ...rods, goalie: 0.3 } } }
+    const coverage = { overall: 0.55, rods: { A: rods, B: { ...rods, goalie: 0.2 } } }
     await openSteps(app, THREE_GOALS, { coverage })
-    await expect(page.getByText(/55% of the play, and least at Blue’s goalie/)).toBeVisible()
+    await expect(page.getByText(/55% of the time, and least at Blue’s goalie/)).toBeVisible()
 })
 
 test('a relay lists its legs with their goals', async ({ app, page }) => {

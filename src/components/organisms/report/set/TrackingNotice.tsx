@@ -6,9 +6,10 @@ import { TABLE_RODS, type GameSet, type TrackingCoverage } from '@/types'
 import { formatPercent } from '@/utils/formatNumber'
 import { getTeamLabel } from './setReportData'
 
-/** Figures hide the ball now and then in any video. Below these shares, whole plays go missing. */
-const MIN_OVERALL_COVERAGE = 0.8
-const MIN_ROD_COVERAGE = 0.6
+/** Even a clear video lacks the ball for up to a third of the time, mostly between rallies. */
+const MIN_OVERALL_COVERAGE = 0.6
+/** A figure can cover a resting ball for most of a possession without the possession being missed. */
+const MIN_ROD_COVERAGE = 0.25
 const MAX_NAMED_ROD_COUNT = 2
 
 export interface TrackingNoticeProps {
@@ -50,7 +51,7 @@ export function TrackingNotice({ set }: TrackingNoticeProps): JSX.Element | null
         <Notice
             icon="eye-off-outline"
             title="Part of this set could not be followed"
-            message={`The ball was in view for ${formatPercent(set.coverage.overall, 1)} of the play${where}. The score stands, but some balls may be missing from the counts.`}
+            message={`The ball was in view for ${formatPercent(set.coverage.overall, 1)} of the time${where}. The score stands, but some balls may be missing from the counts.`}
         >
             {guideLink}
         </Notice>
