@@ -16,6 +16,8 @@ import { useCreateCompetitionMutation, useUpdateCompetitionMutation } from '@/st
 import type { CompetitionDraft } from '@/types'
 import { CompetitionField } from './CompetitionField'
 
+const ROUTES = { match: 'Match', tournament: 'Tournament' } as const
+
 export interface CompetitionFormProps {
     competition: CompetitionDraft
 }
