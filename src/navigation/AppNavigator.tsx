@@ -5,6 +5,8 @@ import { MatchScreen } from '@/screens/competitions/MatchScreen'
 import { MatchSetsScreen } from '@/screens/competitions/MatchSetsScreen'
 import { TournamentMatchesScreen } from '@/screens/competitions/TournamentMatchesScreen'
 import { TournamentScreen } from '@/screens/competitions/TournamentScreen'
+import { HeadToHeadScreen } from '@/screens/players/HeadToHeadScreen'
+import { PlayerProfileScreen } from '@/screens/players/PlayerProfileScreen'
 import { LicensesScreen } from '@/screens/settings/LicensesScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 import { AnalysisScreen } from '@/screens/sets/AnalysisScreen'
@@ -53,6 +55,8 @@ export function AppNavigator(): JSX.Element {
             <Stack.Screen name="TournamentMatches" component={TournamentMatchesScreen} />
             <Stack.Screen name="Tournament" component={TournamentScreen} />
             <Stack.Screen name="SetReport" component={SetReportScreen} />
+            <Stack.Screen name="PlayerProfile" component={PlayerProfileScreen} />
+            <Stack.Screen name="HeadToHead" component={HeadToHeadScreen} />
         </Stack.Navigator>
     )
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, type IconName } from '@/components/atoms/Icon'
 import { useLayout } from '@/hooks/useLayout'
 import { MatchesScreen } from '@/screens/competitions/MatchesScreen'
+import { PlayersScreen } from '@/screens/players/PlayersScreen'
 import { HomeScreen } from '@/screens/sets/HomeScreen'
 import { SPACING, TOUCH_TARGET, TYPE_SCALE, useTheme } from '@/theme'
 import type { TabParamList } from './routes'
@@ -52,6 +53,7 @@ export function TabNavigator(): JSX.Element {
         >
             <Tab.Screen name="Sets" component={HomeScreen} />
             <Tab.Screen name="Matches" component={MatchesScreen} />
+            <Tab.Screen name="Players" component={PlayersScreen} />
         </Tab.Navigator>
     )
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { ProfileFilter } from '@/statistics/profile'
 import type { CompetitionDraft, SetSetup } from '@/types'
 
 export type TabParamList = {
@@ -31,7 +32,7 @@ export type RootStackParamList = {
     MatchSets: { competitionId: string }
     TournamentMatches: { competitionId: string }
     PlayerProfile: { playerId: string }
-    HeadToHead: { playerId: string; opponentId: string }
+    HeadToHead: { playerId: string; opponentId: string; filter: ProfileFilter }
     Settings: undefined
     Licenses: undefined
 }

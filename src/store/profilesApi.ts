@@ -3,8 +3,10 @@ import { runUseCase } from './runUseCase'
 import { listLineupSets } from '@/services/data/profiles/listLineupSets'
 import { listPlayerSets } from '@/services/data/profiles/listPlayerSets'
 import { listRoster, type RosterEntry } from '@/services/data/profiles/listRoster'
+import { loadPlayer } from '@/services/data/profiles/loadPlayer'
 import type { SetSummary } from '@/services/local/repositories/setRepository'
 import type { PlayerSet } from '@/statistics/profile'
+import type { Player } from '@/types'
 
 export const profilesApi = api.injectEndpoints({
     endpoints: build => ({
@@ -12,8 +14,14 @@ export const profilesApi = api.injectEndpoints({
             queryFn: runUseCase(listRoster),
             providesTags: ['Player', 'Set'],
         }),
+        getPlayer: build.query<Player, string>({
+            queryFn: runUseCase(loadPlayer),
+            providesTags: ['Player'],
+        }),
         listPlayerSets: build.query<PlayerSet[], string>({
             queryFn: runUseCase(listPlayerSets),
+            // Comparing a reloaded result with the cached one takes longer than loading it.
+            structuralSharing: false,
             providesTags: ['Set'],
         }),
         listLineupSets: build.query<SetSummary[], string>({
@@ -23,4 +31,9 @@ export const profilesApi = api.injectEndpoints({
     }),
 })
 
-export const { useListRosterQuery, useListPlayerSetsQuery, useListLineupSetsQuery } = profilesApi
+export const {
+    useListRosterQuery,
+    useGetPlayerQuery,
+    useListPlayerSetsQuery,
+    useListLineupSetsQuery,
+} = profilesApi

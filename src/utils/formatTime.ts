@@ -21,6 +21,12 @@ export function formatDate(epochMs: number): string {
     return dayjs(epochMs).format('D MMM YYYY')
 }
 
+/** "7 Jan", and with the year if it is another one. */
+export function formatShortDate(epochMs: number, nowMs = Date.now()): string {
+    const day = dayjs(epochMs)
+    return day.isSame(nowMs, 'year') ? day.format('D MMM') : formatDate(epochMs)
+}
+
 /** "Today", "Yesterday", "Thursday 7 January", and with the year if it is another one. */
 export function formatDayHeading(epochMs: number, nowMs = Date.now()): string {
     const day = dayjs(epochMs)

@@ -10,11 +10,12 @@ export interface CardListProps<Item> {
     getKey: (item: Item) => string
     renderCard: (item: Item) => ReactElement
     header?: ReactElement
+    emptyState?: ReactElement
 }
 
 /** A virtualized list of cards, with one column in each pane. */
 export function CardList<Item>(props: CardListProps<Item>): JSX.Element {
-    const { items, getKey, renderCard, header } = props
+    const { items, getKey, renderCard, header, emptyState } = props
     const { hasPanes } = useLayout()
 
     function renderItem({ item, index }: { item: Item; index: number }): JSX.Element {
@@ -30,6 +31,9 @@ export function CardList<Item>(props: CardListProps<Item>): JSX.Element {
             renderItem={renderItem}
             ListHeaderComponent={header}
             ListHeaderComponentStyle={styles.header}
+            ListEmptyComponent={emptyState}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
             // A new item is inserted at the top, where it must be seen.
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}

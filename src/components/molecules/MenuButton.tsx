@@ -15,12 +15,19 @@ export interface MenuItem {
 
 export interface MenuButtonProps {
     title: string
+    /** Read by the screen reader. */
+    label?: string
     items: MenuItem[]
     onOpen?: () => void
 }
 
 /** The overflow button and the sheet of actions that it opens. */
-export function MenuButton({ title, items, onOpen }: MenuButtonProps): JSX.Element {
+export function MenuButton({
+    title,
+    label = 'More actions',
+    items,
+    onOpen,
+}: MenuButtonProps): JSX.Element {
     const menu = useToggle()
 
     function openMenu(): void {
@@ -35,7 +42,7 @@ export function MenuButton({ title, items, onOpen }: MenuButtonProps): JSX.Eleme
 
     return (
         <>
-            <IconButton icon="dots-vertical" label="More actions" onPress={openMenu} />
+            <IconButton icon="dots-vertical" label={label} onPress={openMenu} />
             {menu.isOpen && (
                 <Sheet title={title} onDismiss={menu.close}>
                     {items.map(item => (

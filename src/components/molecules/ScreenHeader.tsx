@@ -8,12 +8,14 @@ import { SPACING } from '@/theme'
 
 export interface ScreenHeaderProps {
     title?: string
+    /** Takes the place of the plain title. */
+    titleContent?: ReactNode
     /** Actions at the trailing edge. */
     children?: ReactNode
 }
 
 /** The back button and title of a screen above the tabs. */
-export function ScreenHeader({ title, children }: ScreenHeaderProps): JSX.Element {
+export function ScreenHeader({ title, titleContent, children }: ScreenHeaderProps): JSX.Element {
     const navigation = useNavigation()
     return (
         <Row gap="xs" style={styles.header}>
@@ -23,14 +25,16 @@ export function ScreenHeader({ title, children }: ScreenHeaderProps): JSX.Elemen
                 tone="accent"
                 onPress={() => navigation.goBack()}
             />
-            <AppText
-                role={title ? 'heading' : undefined}
-                variant="title"
-                numberOfLines={1}
-                style={styles.title}
-            >
-                {title}
-            </AppText>
+            {titleContent ?? (
+                <AppText
+                    role={title ? 'heading' : undefined}
+                    variant="title"
+                    numberOfLines={1}
+                    style={styles.title}
+                >
+                    {title}
+                </AppText>
+            )}
             {children}
         </Row>
     )

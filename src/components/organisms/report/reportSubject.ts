@@ -30,6 +30,11 @@ export interface ReportCardProps {
     onFiltersChange: (change: Partial<ReportFilters>) => void
 }
 
+/** False when none of the subjects' sets was tracked. */
+export function hasRodStatistics(subjects: ReportSubjects): boolean {
+    return subjects.some(({ counts }) => Object.keys(counts).length > 0)
+}
+
 export function getSubjectColor(theme: Theme, subject: Pick<ReportSubject, 'color'>): string {
     return subject.color ? theme.teamColors[subject.color] : theme.colors.accent
 }

@@ -31,13 +31,15 @@ export const CLEARANCE_FIGURES: Figure[] = [
     },
 ]
 
+export const SHOTS_STOPPED: Figure = {
+    label: 'Shots stopped',
+    explanation:
+        'The opponent’s shots that got as far as the defense and did not go in, whether blocked or wide.',
+    getValue: counts => createRateValue(getShotsStopped(counts)),
+}
+
 export const BACK_FIGURES: Figure[] = [
-    {
-        label: 'Shots stopped',
-        explanation:
-            'The opponent’s shots that got as far as the defense and did not go in, whether blocked or wide.',
-        getValue: counts => createRateValue(getShotsStopped(counts)),
-    },
+    SHOTS_STOPPED,
     CLEARANCES_KEPT,
     {
         label: 'Goals from the back',

@@ -5,9 +5,10 @@ import { Row } from '@/components/atoms/Row'
 import { DARK_THEME, FONTS, SPACING, ThemeContext } from '@/theme'
 import { HEADLINE_FIGURES } from '../cards/HeadlineCard'
 import { FigureList } from '../figures/FigureList'
+import { hasRodStatistics } from '../reportSubject'
 import { Scoreboard } from '../Scoreboard'
 import { SubjectRodMap } from '../SubjectRodMap'
-import { hasRodStatistics, type ShareSummary } from './shareText'
+import type { ShareSummary } from './shareText'
 
 /** The shared image. It is dark in both themes, and opaque, as some apps drop transparency. */
 export function ShareCard({ caption, teams, detail }: ShareSummary): JSX.Element {

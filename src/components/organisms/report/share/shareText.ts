@@ -1,5 +1,6 @@
 import { getConversion, getPassSuccess, type Counts, type Rate } from '@/statistics'
 import { formatPercent, formatScore } from '@/utils/formatNumber'
+import { hasRodStatistics } from '../reportSubject'
 import { formatRate } from '../reportText'
 import { describeTeam, type ReportTeams } from '../Scoreboard'
 
@@ -9,10 +10,6 @@ export interface ShareSummary {
     teams: ReportTeams
     /** A line under the score, such as a match's set scores. */
     detail?: string
-}
-
-export function hasRodStatistics(teams: ReportTeams): boolean {
-    return teams.some(({ counts }) => counts.attack !== undefined)
 }
 
 function compareRates(teams: ReportTeams, getRate: (counts: Counts) => Rate): string {

@@ -1,0 +1,54 @@
+import { useMemo, type JSX } from 'react'
+import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
+import { usePlayerNames } from '@/hooks/usePlayerNames'
+import { sortOpponentRows, type OpponentOrder, type OpponentRow } from '@/statistics/profile'
+import { SPACING } from '@/theme'
+import { ReportCard } from '../../report/cards/ReportCard'
+import { PagedRows } from '../PagedRows'
+import { hasSmallSampleMark, SMALL_SAMPLE_NOTE } from '../profileText'
+import { OpponentsHeader } from './OpponentsHeader'
+import { OpponentTableRow } from './OpponentTableRow'
+
+export interface OpponentsCardProps {
+    rows: readonly OpponentRow[]
+    order: OpponentOrder
+    onOrderChange: (order: OpponentOrder) => void
+    onSelect: (opponentId: string) => void
+}
+
+export function OpponentsCard(props: OpponentsCardProps): JSX.Element {
+    const { rows, order, onOrderChange, onSelect } = props
+    const { getPlayerName } = usePlayerNames()
+    const sortedRows = useMemo(
+        () => sortOpponentRows(rows, order, getPlayerName),
+        [rows, order, getPlayerName],
+    )
+    return (
+        <ReportCard title="Against opponents" style={styles.card}>
+            <OpponentsHeader order={order} onChange={onOrderChange} />
+            <PagedRows
+                items={sortedRows}
+                noun="opponents"
+                getKey={row => row.opponentId}
+                renderRow={row => (
+                    <OpponentTableRow
+                        name={getPlayerName(row.opponentId)}
+                        row={row}
+                        onPress={() => onSelect(row.opponentId)}
+                    />
+                )}
+            />
+            {rows.some(({ conversion }) => hasSmallSampleMark(conversion)) && (
+                <AppText variant="caption" tone="muted" style={styles.note}>
+                    {SMALL_SAMPLE_NOTE}
+                </AppText>
+            )}
+        </ReportCard>
+    )
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 0, paddingBottom: SPACING.xs },
+    note: { paddingBottom: SPACING.sm },
+})

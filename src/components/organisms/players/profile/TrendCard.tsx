@@ -1,0 +1,90 @@
+import { useMemo, useState, type JSX } from 'react'
+import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
+import { Badge } from '@/components/atoms/Badge'
+import { Card } from '@/components/atoms/Card'
+import { Row } from '@/components/atoms/Row'
+import { TrendChart } from '@/components/charts/TrendChart'
+import type { Counts } from '@/statistics'
+import { buildTrend, type PlayerSet, type TrendStatistic } from '@/statistics/profile'
+import { SPACING } from '@/theme'
+import { formatPercent } from '@/utils/formatNumber'
+import { formatRate } from '../../report/reportText'
+import { CHANGE_TONES, hasSmallSampleMark, STATISTIC_LABELS } from '../profileText'
+import { StatisticButton } from './StatisticButton'
+import {
+    describeChange,
+    describePoint,
+    describePointDate,
+    describeTrend,
+    formatTrendDate,
+} from './trendText'
+
+export interface TrendCardProps {
+    sets: readonly PlayerSet[]
+    statistic: TrendStatistic
+    onStatisticChange: (statistic: TrendStatistic) => void
+}
+
+/** The first statistic of a role that the player has held. */
+export function getDefaultStatistic(counts: Counts): TrendStatistic {
+    if (counts.attack) return 'conversion'
+    return counts.defense ? 'shotsStopped' : 'setsWon'
+}
+
+export function TrendCard({ sets, statistic, onStatisticChange }: TrendCardProps): JSX.Element {
+    const trend = useMemo(() => buildTrend(sets, statistic), [sets, statistic])
+    const [selectedAt, setSelectedAt] = useState<number | null>(null)
+    const measuredPoints = trend.points.filter(({ rate }) => rate.total > 0)
+    const selectedPoint =
+        measuredPoints.find(({ startAt }) => startAt === selectedAt) ?? measuredPoints.at(-1)
+    const changeText = describeChange(trend)
+
+    return (
+        <Card style={styles.card}>
+            <Row isSpread style={styles.wrapping}>
+                <StatisticButton sets={sets} statistic={statistic} onChange={onStatisticChange} />
+                {trend.change && changeText && (
+                    <Badge label={changeText} tone={CHANGE_TONES[trend.change.direction]} />
+                )}
+            </Row>
+            {selectedPoint ? (
+                <>
+                    <Row style={[styles.wrapping, styles.readout]}>
+                        <AppText variant="figureSmall" tone="accent">
+                            {formatPercent(selectedPoint.rate.count, selectedPoint.rate.total)}
+                        </AppText>
+                        <AppText variant="caption" tone="muted">
+                            {formatRate(selectedPoint.rate)} ·{' '}
+                            {describePointDate(selectedPoint.startAt, trend.unit)}
+                            {hasSmallSampleMark(selectedPoint.rate) && ' · small sample'}
+                        </AppText>
+                    </Row>
+                    <TrendChart
+                        description={describeTrend(STATISTIC_LABELS[statistic], trend)}
+                        points={trend.points}
+                        selectedPoint={selectedPoint}
+                        formatDate={startAt => formatTrendDate(startAt, trend.unit)}
+                        describePoint={point => describePoint(point, trend.unit)}
+                        onSelect={({ startAt }) => setSelectedAt(startAt)}
+                    />
+                    {measuredPoints.length === 1 && (
+                        <AppText variant="caption" tone="muted">
+                            The line appears with a second {trend.unit} of play.
+                        </AppText>
+                    )}
+                </>
+            ) : (
+                <AppText tone="muted">
+                    These sets have no balls for this statistic. Choose another one above.
+                </AppText>
+            )}
+        </Card>
+    )
+}
+
+const styles = StyleSheet.create({
+    card: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+    wrapping: { flexWrap: 'wrap', rowGap: 0 },
+    readout: { alignItems: 'baseline' },
+})
