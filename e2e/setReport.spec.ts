@@ -161,7 +161,7 @@ test.describe('a done set', () => {
         await page.getByRole('button', { name: 'More actions' }).click()
         await page.getByRole('button', { name: 'Delete set' }).click()
         const dialog = page.getByRole('dialog', { name: 'Delete this set?' })
-        await expect(dialog).toContainText('2–1 between Ana and Ben')
+        await expect(dialog).toContainText('Ana 2–1 Ben')
         await dialog.getByRole('button', { name: 'Delete set' }).click()
         await expect(page.getByText('No sets yet')).toBeVisible()
     })

@@ -8,7 +8,7 @@ export interface NoticeProps {
     icon: IconName
     title?: string
     message: string
-    tone?: 'accent' | 'link' | 'success' | 'warning' | 'error'
+    tone?: 'muted' | 'accent' | 'link' | 'success' | 'warning' | 'error'
     /** Actions under the message. */
     children?: ReactNode
 }

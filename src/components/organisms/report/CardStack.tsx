@@ -20,7 +20,8 @@ function renderColumn(cards: readonly ReactNode[]): JSX.Element {
 
 /** Cards in one column, or alternating between two panes, so that none lies on the hinge. */
 export function CardStack({ cards }: CardStackProps): JSX.Element {
-    if (!useLayout().hasPanes) {
+    const { hasPanes, isUnfolded } = useLayout()
+    if (!hasPanes || (cards.length === 1 && !isUnfolded)) {
         return renderColumn(cards)
     }
     const columns = [0, 1].map(column => cards.filter((_card, index) => index % 2 === column))

@@ -1,18 +1,17 @@
 import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useLayout } from '@/hooks/useLayout'
-import { HINGE_GUTTER, SPACING } from '@/theme'
+
+import { HINGE_GUTTER } from '@/theme'
 
 export interface PaneRowProps {
     /** The content of the left and the right pane. */
     panes: readonly ReactNode[]
 }
 
-/** Two equally wide and equally tall cells, with the hinge between them when unfolded. */
+/** Two equally wide and equally tall cells, on either side of the hinge. */
 export function PaneRow({ panes }: PaneRowProps): JSX.Element {
-    const { isUnfolded } = useLayout()
     return (
-        <View style={[styles.row, isUnfolded && styles.hinged]}>
+        <View style={styles.row}>
             {panes.map((pane, index) => (
                 <View key={index} style={styles.pane}>
                     {pane}
@@ -23,7 +22,6 @@ export function PaneRow({ panes }: PaneRowProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: SPACING.lg },
-    hinged: { gap: HINGE_GUTTER },
+    row: { flexDirection: 'row', gap: HINGE_GUTTER },
     pane: { flex: 1 },
 })

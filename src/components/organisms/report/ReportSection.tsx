@@ -54,7 +54,7 @@ export function ReportSection({ section, subjects }: ReportSectionProps): JSX.El
 
     if (requiredRod && !subjects.some(({ counts }) => counts[requiredRod])) {
         const message = `No tracked set was played on the ${requiredRod} rod.`
-        return <Notice icon="information-outline" tone="link" message={message} />
+        return <Notice icon="information-outline" tone="muted" message={message} />
     }
 
     const slots: CardSlot[] = cards.map(({ Card, isPerSubject }) => ({

@@ -4,6 +4,7 @@ import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 
 import { useLayout } from '@/hooks/useLayout'
+import { SPACING } from '@/theme'
 import type { ReportSubject } from './reportSubject'
 import { SubjectSwatch } from './SubjectSwatch'
 
@@ -36,6 +37,7 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
     const scoreVariant =
         isNarrow || teams.some(({ score }) => score >= 10) ? 'display' : 'figureLarge'
     const isSquad = teams.some(({ playerNames = [] }) => playerNames.length > 2)
+    const nameVariant = isNarrow ? 'bodyStrong' : 'name'
     const maxLineCount = isSquad ? 3 : 2
     const [left, right] = teams.map((team, index) => (
         <View style={styles.team}>
@@ -50,7 +52,7 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
             {listNameLines(team).map((line, lineIndex, lines) => (
                 <AppText
                     key={lineIndex}
-                    variant={isSquad ? 'captionStrong' : 'name'}
+                    variant={isSquad ? 'captionStrong' : nameVariant}
                     align={index === 1 ? 'right' : 'left'}
                     numberOfLines={lines.length > 1 ? 1 : maxLineCount}
                     maxFontSizeMultiplier={1.3}
@@ -68,7 +70,7 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
             gap="md"
         >
             {left}
-            <AppText variant={scoreVariant}>
+            <AppText variant={scoreVariant} style={styles.score}>
                 {teams[0].score}
                 <AppText variant={scoreVariant} tone="muted">
                     {'\u200a–\u200a'}
@@ -81,6 +83,7 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-    team: { flex: 1 },
+    team: { flex: 1, alignSelf: 'flex-start', paddingTop: SPACING.xs },
+    score: { marginVertical: -SPACING.xs },
     mirrored: { flexDirection: 'row-reverse' },
 })

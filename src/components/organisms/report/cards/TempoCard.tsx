@@ -1,5 +1,6 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/atoms/AppText'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { TempoHistogram } from '@/components/charts/TempoHistogram'
 import { getHistogramScale, summarizeTempo } from '@/statistics'
@@ -7,6 +8,7 @@ import { createStyleHook, SPACING, useTheme } from '@/theme'
 import { FigureTiles } from '../figures/FigureTiles'
 import { createTempoTiles, createWaitTiles } from '../figures/tempoFigures'
 import { getSubjectColor, type ReportCardProps } from '../reportSubject'
+import { formatSeconds } from '../reportText'
 import { describeMiddleHalf, formatSampleCount, TEMPO_SCOPE_TEXTS } from '../tempoText'
 import { ReportCard } from './ReportCard'
 import { TempoStateNotice } from './TempoStateNotice'
@@ -32,13 +34,19 @@ export function TempoCard({
         >
             <FigureTiles tiles={createTempoTiles(subject.counts, scope, quartiles)} />
             {quartiles && (
-                <TempoHistogram
-                    description={`Waits of ${subject.label}. ${describeMiddleHalf(scope, samplesMs.length, quartiles)}`}
-                    samplesMs={samplesMs}
-                    quartiles={quartiles}
-                    scale={getHistogramScale(tempos.map(other => other.samplesMs))}
-                    color={getSubjectColor(theme, subject)}
-                />
+                <>
+                    <TempoHistogram
+                        description={`Waits of ${subject.label}. ${describeMiddleHalf(scope, samplesMs.length, quartiles)}`}
+                        samplesMs={samplesMs}
+                        quartiles={quartiles}
+                        scale={getHistogramScale(tempos.map(other => other.samplesMs))}
+                        color={getSubjectColor(theme, subject)}
+                    />
+                    <AppText aria-hidden variant="caption" tone="muted">
+                        Shaded: the middle half, {formatSeconds(quartiles.lowerMs)} to{' '}
+                        {formatSeconds(quartiles.upperMs)}
+                    </AppText>
+                </>
             )}
             <TempoStateNotice scope={scope} tempo={tempo} />
             {quartiles && scope !== 'all' && (

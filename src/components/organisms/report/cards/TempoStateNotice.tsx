@@ -26,7 +26,7 @@ export function TempoStateNotice({ scope, tempo }: TempoStateNoticeProps): JSX.E
             return (
                 <Notice
                     icon="timer-sand"
-                    tone="link"
+                    tone="muted"
                     title={`${tempo.samplesMs.length} of ${MIN_TEMPO_SAMPLE_COUNT} ${units[1]} needed`}
                     message="Too few to judge the tempo. Matches and profiles add up several sets."
                 />

@@ -12,6 +12,8 @@ const MIN_FULL_AMOUNT = 3
 /** Two values, their counts and a label share one line from this width, up to "12 of 34". */
 const MIN_INLINE_WIDTH = 375
 const MAX_INLINE_DETAIL_LENGTH = 8
+/** With larger text, a label no longer fits beside its bar. */
+const MAX_BAR_CHART_FONT_SCALE = 1.3
 
 export interface FigureListProps {
     figures: readonly Figure[]
@@ -48,7 +50,10 @@ export function FigureList({
     const amounts = values.filter(({ scale }) => scale === 'amount')
     const maxAmount = Math.max(MIN_FULL_AMOUNT, ...amounts.map(({ magnitude }) => magnitude))
 
-    const isBarChart = subjects.length === 1 && values.every(({ detail }) => detail === undefined)
+    const isBarChart =
+        subjects.length === 1 &&
+        fontScale <= MAX_BAR_CHART_FONT_SCALE &&
+        values.every(({ detail }) => detail === undefined)
     const longestDetail = Math.max(...values.map(({ detail = '' }) => detail.length))
     const isStacked =
         subjects.length > 1 &&

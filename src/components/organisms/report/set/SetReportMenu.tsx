@@ -45,7 +45,7 @@ export function SetReportMenu({ title, report }: SetReportMenuProps): JSX.Elemen
             {confirmation.isOpen && (
                 <ConfirmDialog
                     title="Delete this set?"
-                    message={`The ${formatScore(left.score, right.score)} between ${left.name} and ${right.name} and its statistics will be removed, also from its match and the players’ profiles. This cannot be undone.`}
+                    message={`${left.name} ${formatScore(left.score, right.score)} ${right.name}\n\nThe result and its statistics will be removed, also from its match and the players’ profiles. This cannot be undone.`}
                     confirmLabel="Delete set"
                     isDestructive
                     onConfirm={deletion.run}
