@@ -1,10 +1,7 @@
 import { openCapture, pressButton } from './support/capture'
 import { expect, test } from './support/test'
 
-test('acceptance 2: a denied camera is explained, with a settings link', async ({
-    app,
-    page,
-}) => {
+test('acceptance 2: a denied camera is explained, with a settings link', async ({ app, page }) => {
     await app.updateDevice({ cameraPermission: 'blocked' })
 
     await openCapture(app)
@@ -65,4 +62,13 @@ test('under 500 MB, recording is blocked until storage is freed', async ({ app, 
     await app.updateDevice({ freeBytes: 500e6 })
 
     await expect(page.getByRole('button', { name: 'Record' })).toBeEnabled()
+})
+
+test('the low-storage message leads to the list of sets', async ({ app, page }) => {
+    await app.updateDevice({ freeBytes: 100e6 })
+    await openCapture(app)
+
+    await pressButton(page, 'Go to your sets')
+
+    await expect(page.getByRole('heading', { name: 'Sets', exact: true })).toBeVisible()
 })

@@ -66,7 +66,7 @@ export function CameraStage({
                         style={styles.frame}
                     />
                     <CaptureTeams teams={setup.teams} canSwap={isIdle} onSwap={onSwapSides} />
-                    {!isLandscape && (
+                    {!isLandscape && isIdle && (
                         <Notice
                             icon="phone-rotate-landscape"
                             tone="accent"

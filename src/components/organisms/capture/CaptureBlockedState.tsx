@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { Button } from '@/components/atoms/Button'
 import type { IconName } from '@/components/atoms/Icon'
@@ -50,6 +51,7 @@ export function CaptureBlockedState({
     isImporting,
     onImport,
 }: CaptureBlockedStateProps): JSX.Element {
+    const navigation = useNavigation()
     const { system } = useServices()
     const openSettings = useAction(() => system.openSettings())
     return (
@@ -73,7 +75,14 @@ export function CaptureBlockedState({
             {blocker === 'cameraFailed' && (
                 <Button label="Try again" onPress={capture.restartCamera} />
             )}
-            {blocker !== 'lowStorage' && (
+            {blocker === 'lowStorage' ? (
+                <Button
+                    label="Go to your sets"
+                    onPress={() =>
+                        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Sets' }))
+                    }
+                />
+            ) : (
                 <Button
                     label={isImporting ? 'Importing…' : 'Import video'}
                     variant={blocker === 'noCamera' ? 'filled' : 'text'}
