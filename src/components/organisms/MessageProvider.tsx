@@ -2,8 +2,9 @@ import uniqueId from 'lodash/uniqueId'
 import { useCallback, useState, type JSX, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Portal, Snackbar } from 'react-native-paper'
+import { useLayout } from '@/hooks/useLayout'
 import { MessageContext, type MessageAction, type ShowMessage } from '@/hooks/useMessage'
-import { MAX_COLUMN_WIDTH } from '@/theme'
+import { HINGE_GUTTER, MAX_COLUMN_WIDTH } from '@/theme'
 
 const MESSAGE_DURATION_MS = 6000
 /** Keeps the message above the tab bar and a screen's bottom buttons. */
@@ -21,6 +22,7 @@ export interface MessageProviderProps {
 
 export function MessageProvider({ children }: MessageProviderProps): JSX.Element {
     const [message, setMessage] = useState<Message | null>(null)
+    const { isUnfolded } = useLayout()
     const showMessage = useCallback<ShowMessage>(
         (text, action) => setMessage({ id: uniqueId(), text, action }),
         [],
@@ -37,7 +39,7 @@ export function MessageProvider({ children }: MessageProviderProps): JSX.Element
                         duration={MESSAGE_DURATION_MS}
                         action={message.action}
                         onDismiss={() => setMessage(shown => (shown === message ? null : shown))}
-                        wrapperStyle={styles.wrapper}
+                        wrapperStyle={[styles.wrapper, isUnfolded && styles.leftPane]}
                     >
                         {message.text}
                     </Snackbar>
@@ -48,5 +50,6 @@ export function MessageProvider({ children }: MessageProviderProps): JSX.Element
 }
 
 const styles = StyleSheet.create({
-    wrapper: { bottom: BOTTOM_OFFSET, right: 0, maxWidth: MAX_COLUMN_WIDTH },
+    wrapper: { bottom: BOTTOM_OFFSET, alignSelf: 'center', maxWidth: MAX_COLUMN_WIDTH },
+    leftPane: { left: 0, width: '50%', paddingRight: HINGE_GUTTER / 2 },
 })
