@@ -10,7 +10,7 @@ import type { Library } from './library'
 import { decodePossession, encodePossession } from './possessionRow'
 import { validateLibrary } from './validateLibrary'
 
-/** The file is held in memory as one string. The limit is about 7,000 sets. */
+/** The file is held in memory as one string. The limit is about 8,000 sets. */
 export const MAX_BACKUP_MEGABYTES = 100
 
 export interface Backup extends Library {

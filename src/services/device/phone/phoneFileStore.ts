@@ -2,6 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs'
 import type { FileEntry, FileStore } from '../fileStore'
 import { CACHE_DIRECTORY, DATABASE_DIRECTORY, VIDEO_DIRECTORY } from './directories'
 import { convertPathToUri } from './fileUri'
+import { readText, writeText } from './textFiles'
 
 async function createDirectories(): Promise<void> {
     // The option applies to iOS. On Android the manifest turns backup off for the whole app.
@@ -42,7 +43,7 @@ export const phoneFileStore: FileStore = {
     hasFile: path => fs.exists(path),
     moveFile,
     deleteFile,
-    readText: path => fs.readFile(path, 'utf8'),
-    writeText: (path, text) => fs.writeFile(path, text, 'utf8'),
+    readText,
+    writeText,
     getFreeBytes: async () => (await fs.getFSInfo()).freeSpace,
 }
