@@ -26,6 +26,14 @@ export const FORMAT_LABELS: Record<SetFormat, string> = {
     relay: 'Relay',
 }
 
+/** "Club night · Set 2", or the format of a set outside any match. */
+export function formatSetOccasion(
+    format: SetFormat,
+    { matchName, setNumber }: { matchName: string | null; setNumber: number | null },
+): string {
+    return matchName === null ? FORMAT_LABELS[format] : `${matchName} · Set ${setNumber}`
+}
+
 export const ROD_LABELS: ByRod<string> = {
     goalie: 'Goalie',
     defense: 'Defense',

@@ -3,7 +3,7 @@ import { ScreenHeader } from '@/components/molecules/ScreenHeader'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import type { SetDetail } from '@/services/data/sets/loadSetDetail'
 import { formatDate } from '@/utils/formatTime'
-import { FORMAT_LABELS } from '@/utils/labels'
+import { formatSetOccasion } from '@/utils/labels'
 import { ShareButton } from '../share/ShareButton'
 import { TeamReport } from '../TeamReport'
 import { createSetTabs } from './createSetTabs'
@@ -18,9 +18,8 @@ export function SetReport({ detail }: SetReportProps): JSX.Element {
     const playerNames = usePlayerNames()
     const report = useMemo(() => createSetReportData(detail, playerNames), [detail, playerNames])
     const tabs = useMemo(() => createSetTabs(report), [report])
-    const { set, matchName, setNumber } = detail
-    const occasion =
-        matchName === null ? FORMAT_LABELS[set.format] : `${matchName} · Set ${setNumber}`
+    const { set, matchName } = detail
+    const occasion = formatSetOccasion(set.format, detail)
     const caption = `${occasion} · ${formatDate(set.recordedAt)}`
     const title = matchName === null ? caption : occasion
     return (
