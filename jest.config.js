@@ -45,7 +45,7 @@ module.exports = {
             displayName: 'react-native',
             preset: '@react-native/jest-preset',
             resolver: 'react-native-reanimated/jest/resolver',
-            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
             setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
             testMatch: ['<rootDir>/test/**/*.test.tsx', `${PHONE_ADAPTER_TESTS}**/*.test.ts`],
         },

@@ -4,7 +4,7 @@ import type { AppDriver } from './appDriver'
 import type { SampleSetOptions } from './sampleSet'
 
 /** The real tracker needs this long for three minutes of video on a busy machine. */
-const ANALYSIS_TIMEOUT_MS = 150_000
+export const ANALYSIS_TIMEOUT_MS = 150_000
 /** The scrubber's track is inset by half its thumb. */
 const SCRUBBER_INSET = 9
 

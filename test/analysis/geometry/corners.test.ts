@@ -1,4 +1,10 @@
-import { orderCornersClockwise, swapGoals, validateCorners } from '@/analysis'
+import {
+    alignGoals,
+    orderCornersClockwise,
+    swapGoals,
+    turnCorners,
+    validateCorners,
+} from '@/analysis'
 import type { Corners } from '@/types'
 
 const ASPECT_RATIO = 16 / 9
@@ -40,5 +46,21 @@ describe('orderCornersClockwise', () => {
 describe('swapGoals', () => {
     it('rotates the order by two', () => {
         expect(swapGoals(CLOCKWISE)).toEqual([BOTTOM_RIGHT, BOTTOM_LEFT, TOP_LEFT, TOP_RIGHT])
+    })
+})
+
+describe('turnCorners', () => {
+    it('swaps the goals when applied twice', () => {
+        expect(turnCorners(turnCorners(CLOCKWISE))).toEqual(swapGoals(CLOCKWISE))
+    })
+})
+
+describe('alignGoals', () => {
+    it('keeps corners whose goals match the reference', () => {
+        expect(alignGoals(CLOCKWISE, scaleCorners(1.1))).toEqual(CLOCKWISE)
+    })
+
+    it('swaps the goals of corners that oppose the reference', () => {
+        expect(alignGoals(CLOCKWISE, swapGoals(scaleCorners(1.1)))).toEqual(swapGoals(CLOCKWISE))
     })
 })

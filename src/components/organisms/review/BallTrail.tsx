@@ -7,7 +7,7 @@ import type { Size } from '@/hooks/useMeasuredSize'
 import { DARK_PALETTE } from '@/theme'
 import { fitFrame, formatSvgPoints, toViewportPoint } from '../video/frameLayout'
 import { VIDEO_SCRIM, videoStyles } from '../video/videoStyles'
-import { computeTrail } from './trailSegments'
+import { computeTrail } from './computeTrail'
 
 /** As a share of the frame's longer side: wide enough to leave the ball itself in view. */
 const RING_RADIUS_FRACTION = 0.024

@@ -1,0 +1,21 @@
+import { render, screen, userEvent } from '@testing-library/react-native'
+import { App } from '@/App'
+import type { TestApp } from '../services/data/testApp'
+
+type ButtonName = string | RegExp
+
+/** Waits for the button, and for it to be enabled, then presses it. */
+export async function pressButton(name: ButtonName): Promise<void> {
+    await userEvent.press(await screen.findByRole('button', { name, disabled: false }))
+}
+
+export async function pressRadio(name: ButtonName): Promise<void> {
+    await userEvent.press(await screen.findByRole('radio', { name }))
+}
+
+/** Starts the whole app on the services of `app`, and opens the newest set from Home. */
+export async function openNewestSet({ services }: TestApp): Promise<void> {
+    await render(<App services={services} />)
+    const [card] = await screen.findAllByRole('button', { name: /Unknown player/ })
+    await userEvent.press(card)
+}
