@@ -2,8 +2,7 @@ import { getButton, openSampleSet } from '../support/review'
 import { expect, scene } from '../support/scene'
 
 scene('analysis in progress', async ({ app, page, capture }) => {
-    await openSampleSet(app, 'analyzing', { loopCount: 4 })
-    await getButton(page, 'Analyze').click()
+    await openSampleSet(app, 'analyzing', { loopCount: 2 })
     await expect(page.getByText(/^[3-9]\d%$/)).toBeVisible({ timeout: 120_000 })
     // Pausing holds the progress still while every size is captured.
     await app.updateDevice({ isForeground: false })

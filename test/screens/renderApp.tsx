@@ -4,6 +4,8 @@ import type { TestApp } from '../services/data/testApp'
 
 type ButtonName = string | RegExp
 
+afterEach(() => jest.useRealTimers())
+
 /** Waits for the button, and for it to be enabled, then presses it. */
 export async function pressButton(name: ButtonName): Promise<void> {
     await userEvent.press(await screen.findByRole('button', { name, disabled: false }))
@@ -15,6 +17,8 @@ export async function pressRadio(name: ButtonName): Promise<void> {
 
 /** Starts the whole app on the services of `app`, and opens the newest set from Home. */
 export async function openNewestSet({ services }: TestApp): Promise<void> {
+    // The store's cache timers would outlive the test, and a busy machine would hit the timeouts.
+    jest.useFakeTimers()
     await render(<App services={services} />)
     const [card] = await screen.findAllByRole('button', { name: /Unknown player/ })
     await userEvent.press(card)

@@ -1,3 +1,4 @@
+import inRange from 'lodash/inRange'
 import pick from 'lodash/pick'
 import { orderCornersClockwise, validateCorners, type CornerValidity } from '@/analysis'
 import { useAction, type Action } from '@/hooks/useAction'
@@ -25,6 +26,11 @@ export interface CalibrationState {
     analyze: Action<[]>
 }
 
+/** A hint that led to a failure may be what caused it. */
+function isHintUsable({ status, ballHint }: GameSet, { startMs, endMs }: TimeRange): boolean {
+    return status !== 'failed' && ballHint !== null && inRange(ballHint.tMs, startMs, endMs)
+}
+
 /** All state of the Calibration screen. It lives above the layouts, so a rotation keeps it. */
 export function useCalibration(set: GameSet, video: SetVideo): CalibrationState {
     const replaceScreen = useReplaceScreen()
@@ -45,7 +51,7 @@ export function useCalibration(set: GameSet, video: SetVideo): CalibrationState 
             setId: set.id,
             corners: orderCornersClockwise(draft.corners),
             calibrationMs: frame.frameMs,
-            ballHint: set.ballHint,
+            ballHint: isHintUsable(set, trim.range) ? set.ballHint : null,
             viewSignature: draft.viewSignature,
         }).unwrap()
         replaceScreen('Analysis', set.id)

@@ -60,7 +60,7 @@ test('a ball that is not found offers Recalibrate', async () => {
     const frames = ballTracker.track.listFrames().map(frame => ({ ...frame, confidence: 0 }))
     ballTracker.track = Track.fromFrames(frames)
     await startAnalysis()
-    await screen.findByText('The ball could not be followed')
+    await screen.findByText('The ball was not found')
 
     await pressButton('Recalibrate')
 

@@ -34,7 +34,7 @@ export function AnalysisFailure(props: AnalysisFailureProps): JSX.Element {
     const { title, detail, cause, onRetry, onShowBall } = props
     const navigation = useNavigation()
     const replaceScreen = useReplaceScreen()
-    const { isUnfolded } = useLayout()
+    const { hasPanes } = useLayout()
     const manualReview = useManualReview(detail.set.id)
     const deletion = useToggle()
     const { heading, message, icon } = describeFailure(cause)
@@ -60,7 +60,7 @@ export function AnalysisFailure(props: AnalysisFailureProps): JSX.Element {
                     <ListRow
                         icon="gesture-tap"
                         title="Tap the ball and analyze again"
-                        subtitle="Shows Fivebar what your ball looks like"
+                        subtitle="Show what your ball looks like"
                         trailing={chevron}
                         onPress={onShowBall}
                     />
@@ -78,7 +78,7 @@ export function AnalysisFailure(props: AnalysisFailureProps): JSX.Element {
             <ListRow
                 icon="cellphone-screenshot"
                 title="Filming guide"
-                subtitle="How to film a video that analyzes well"
+                subtitle="How to get a clear video"
                 trailing={chevron}
                 onPress={() => navigation.navigate('FilmingGuide')}
             />
@@ -87,7 +87,7 @@ export function AnalysisFailure(props: AnalysisFailureProps): JSX.Element {
     return (
         <>
             <ScreenHeader title={title} />
-            <ScrollContent isFullWidth={isUnfolded} contentStyle={styles.content}>
+            <ScrollContent isFullWidth={hasPanes} contentStyle={styles.content}>
                 <Panes first={explanation} second={options} />
             </ScrollContent>
             <BottomBar>

@@ -15,7 +15,7 @@ export function describeFailure(cause: FailureCause): FailureDescription {
     if (cause === 'ballNotFound') {
         return {
             icon: 'eye-off-outline',
-            heading: 'The ball could not be followed',
+            heading: 'The ball was not found',
             message: `It was visible in less than ${MIN_COVERAGE * 100}% of the play. Most often a corner is off, or the ball is hard to see. Your video is safe.`,
         }
     }

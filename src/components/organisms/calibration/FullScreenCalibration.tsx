@@ -92,7 +92,7 @@ export function FullScreenCalibration({ calibration, menu }: CalibrationLayoutPr
                 <Row isSpread style={styles.bottomRow}>
                     {isUnfolded ? trimPanel : mappingButtons}
                     {!isUnfolded && trimming.isOpen && trimPanel}
-                    <View style={styles.group}>
+                    <View style={[styles.group, isUnfolded && styles.horizontal]}>
                         {isUnfolded ? (
                             mappingButtons
                         ) : (

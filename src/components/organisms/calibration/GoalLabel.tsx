@@ -10,8 +10,7 @@ import type { Point, TeamColor } from '@/types'
 import { COLOR_LABELS } from '@/utils/labels'
 import { videoStyles } from '../video/videoStyles'
 
-const GAP = SPACING.lg
-const EDGE_MARGIN = SPACING.xs
+const GAP = SPACING.md
 
 export interface GoalLabelProps {
     color: TeamColor
@@ -25,11 +24,17 @@ export interface GoalLabelProps {
 export function GoalLabel({ color, goal, tableCenter, viewport }: GoalLabelProps): JSX.Element {
     const [{ width, height }, handleLayout] = useMeasuredSize()
     const angle = Math.atan2(goal.y - tableCenter.y, goal.x - tableCenter.x)
-    const left = goal.x + Math.cos(angle) * (width / 2 + GAP) - width / 2
-    const top = goal.y + Math.sin(angle) * (height / 2 + GAP) - height / 2
+    const direction = { x: Math.cos(angle), y: Math.sin(angle) }
+    const sideRoom = Math.min(goal.x, viewport.width - goal.x)
+    // Without room beside the goal it stands upright, so that the goalie's color stays in view.
+    const isRotated = Math.abs(direction.x) > Math.abs(direction.y) && sideRoom < width + GAP
+    const [halfWidth, halfHeight] = isRotated ? [height / 2, width / 2] : [width / 2, height / 2]
+    const centerX = goal.x + direction.x * (halfWidth + GAP)
+    const centerY = goal.y + direction.y * (halfHeight + GAP)
     const position = {
-        left: clamp(left, EDGE_MARGIN, viewport.width - width - EDGE_MARGIN),
-        top: clamp(top, EDGE_MARGIN, viewport.height - height - EDGE_MARGIN),
+        left: clamp(centerX, halfWidth, viewport.width - halfWidth) - width / 2,
+        top: clamp(centerY, halfHeight, viewport.height - halfHeight) - height / 2,
+        transform: [{ rotate: `${isRotated ? Math.sign(direction.x) * 90 : 0}deg` }],
     }
     return (
         <Row gap="xs" onLayout={handleLayout} style={[videoStyles.pill, styles.label, position]}>

@@ -14,15 +14,12 @@ import { CornerCloseUps } from './CornerCloseUps'
 import { CornerEditor } from './CornerEditor'
 import { TrimControls } from './TrimControls'
 
-/** Room above and below the frame for handles at its edge. */
-const FRAME_PADDING = 24
-
 /** The layout of a folded phone held upright. */
 export function UprightCalibration({ calibration, menu }: CalibrationLayoutProps): JSX.Element {
     const { aspectRatio, frame, draft, handles, validity, canAnalyze, analyze } = calibration
     const { width } = useLayout()
     const isWideFrame = aspectRatio > 1
-    const wideFrameStyle = { height: width / aspectRatio + FRAME_PADDING, flexShrink: 1 }
+    const wideFrameStyle = { height: width / aspectRatio, flexShrink: 1 }
     return (
         <>
             <ScreenHeader title="Calibration">

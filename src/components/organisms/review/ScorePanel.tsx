@@ -29,7 +29,7 @@ export function ScorePanel({ review, onOpenStatistics }: ScorePanelProps): JSX.E
     const title = isProvisional ? 'Provisional' : 'Score'
     const confirmedText = isProvisional
         ? `${formatScore(confirmedScore.A, confirmedScore.B)} confirmed`
-        : 'All confirmed'
+        : 'Confirmed'
     const conversions = SIDES.map(side => {
         const { count, total } = getConversion(statistics.counts[side])
         const { color } = teams[side]
@@ -39,11 +39,14 @@ export function ScorePanel({ review, onOpenStatistics }: ScorePanelProps): JSX.E
     const conversionText = conversions
         .map(({ color, percent, counts }) => `${COLOR_LABELS[color]} ${percent}, ${counts}`)
         .join('. ')
+    const scoreText = `${title}: ${describeScore(teams, statistics.score)}. ${confirmedText}.`
     const caption = { variant: 'caption', maxFontSizeMultiplier: MAX_FONT_SCALE } as const
     return (
         <Card
             testID="score-panel"
-            accessibilityLabel={`${title}: ${describeScore(teams, statistics.score)}. ${confirmedText}. Conversion: ${conversionText}. Show statistics`}
+            accessibilityLabel={
+                statistics.isTracked ? `${scoreText} Conversion: ${conversionText}.` : scoreText
+            }
             onPress={statistics.isTracked ? onOpenStatistics : undefined}
             style={styles.panel}
         >
