@@ -112,7 +112,7 @@ export class AppDriver {
         return this.editData(loadSampleSeason)
     }
 
-    /** The app starts an `analyzing` set as an interrupted one: calibrated, ready to resume. */
+    /** An `analyzing` set is an interrupted one: opening it starts the real tracker. */
     loadSampleSet(status: SetStatus, options: SampleSetOptions = {}): Promise<SetRecord> {
         return this.editData(context => saveSampleSet(context, this.storage, status, options))
     }
