@@ -44,6 +44,7 @@ export function useCalibration(set: GameSet, video: SetVideo): CalibrationState 
     const draft = useCornerDraft(set, frame.frameMs)
     const livePoints = useLivePoints(draft.corners)
     const validity = validateCorners(draft.corners, aspectRatio)
+    const hasFrame = frame.uri !== undefined && frame.error === undefined
 
     const analyze = useAction(async () => {
         await saveCalibration({
@@ -66,7 +67,7 @@ export function useCalibration(set: GameSet, video: SetVideo): CalibrationState 
         draft,
         handles: { livePoints, movePoint: draft.moveCorner },
         validity,
-        canAnalyze: validity === 'ok' && draft.source !== 'searching' && frame.uri !== undefined,
+        canAnalyze: validity === 'ok' && draft.source !== 'searching' && hasFrame,
         analyze,
     }
 }

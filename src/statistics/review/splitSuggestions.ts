@@ -1,4 +1,4 @@
-import { OPPOSING_SIDE, type BySide, type Goal, type SetRecord } from '@/types'
+import { OPPOSING_SIDE, type BySide, type Goal, type SetRecord, type TimeRange } from '@/types'
 import { listWinningScores } from './scoreCheck'
 
 /** Fetching the ball and serving takes less; changing sides or a rest between sets takes more. */
@@ -17,35 +17,42 @@ export interface SplitSuggestion {
     pauseMs: number
 }
 
-/** The time without play after `goal`: up to the next serve, or else the longest break. */
-function findPause(
-    { set, possessions }: SetRecord,
+/** The intervals in which the rods stood still, and those from a last release to the next serve. */
+function listPauses({ set, possessions }: SetRecord): TimeRange[] {
+    const pauses = [...set.breaks]
+    possessions.forEach(({ isRestart, startMs }, index) => {
+        if (isRestart && index > 0)
+            pauses.push({ startMs: possessions[index - 1].endMs, endMs: startMs })
+    })
+    return pauses
+}
+
+/** The middle and the length of the longest pause between two goals. */
+function findLongestPause(
+    pauses: readonly TimeRange[],
     goal: Goal,
     nextGoal: Goal,
 ): Pick<SplitSuggestion, 'tMs' | 'pauseMs'> {
-    const isBetweenGoals = (tMs: number): boolean => tMs > goal.tMs && tMs <= nextGoal.tMs
-    const serve = possessions.find(({ isRestart, startMs }) => isRestart && isBetweenGoals(startMs))
-    const pauses = set.breaks
-        .filter(({ endMs }) => isBetweenGoals(endMs))
-        .map(({ startMs, endMs }) => ({ startMs: Math.max(startMs, goal.tMs), endMs }))
-    if (serve) pauses.push({ startMs: goal.tMs, endMs: serve.startMs })
-    return pauses.reduce(
-        (longest, { startMs, endMs }) =>
-            endMs - startMs > longest.pauseMs
-                ? { tMs: Math.round((startMs + endMs) / 2), pauseMs: endMs - startMs }
-                : longest,
-        { tMs: Math.round((goal.tMs + nextGoal.tMs) / 2), pauseMs: 0 },
-    )
+    let longest = { tMs: Math.round((goal.tMs + nextGoal.tMs) / 2), pauseMs: 0 }
+    for (const pause of pauses) {
+        const startMs = Math.max(pause.startMs, goal.tMs)
+        const endMs = Math.min(pause.endMs, nextGoal.tMs)
+        if (endMs - startMs > longest.pauseMs) {
+            longest = { tMs: Math.round((startMs + endMs) / 2), pauseMs: endMs - startMs }
+        }
+    }
+    return longest
 }
 
 /** Lists, in time order, the points between two goals at which one set may end and another begin. */
 export function findSplitSuggestions(record: SetRecord): SplitSuggestion[] {
     const goals = record.goals.filter(goal => goal.state !== 'rejected')
     const winningScores = listWinningScores(record.set)
+    const pauses = listPauses(record)
     const score = { A: 0, B: 0 }
     return goals.slice(0, -1).flatMap((goal, index): SplitSuggestion[] => {
         score[goal.team] += 1
-        const pause = findPause(record, goal, goals[index + 1])
+        const pause = findLongestPause(pauses, goal, goals[index + 1])
         const isWin =
             winningScores.includes(score[goal.team]) &&
             score[goal.team] > score[OPPOSING_SIDE[goal.team]]

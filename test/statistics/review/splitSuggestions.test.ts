@@ -29,11 +29,21 @@ test('a winning score that a whole set follows is suggested between the two goal
 })
 
 test('a winning score with a late serve after it is suggested in the middle of the pause', () => {
+    const shot = possessionFactory.build({ startMs: 298_000, endMs: 299_900 })
     const serve = possessionFactory.build({ startMs: 312_000, isRestart: true })
 
-    expect(findSplitSuggestions(buildRecord('AAAAAB', {}, [serve]))).toMatchObject([
+    expect(findSplitSuggestions(buildRecord('AAAAAB', {}, [shot, serve]))).toMatchObject([
         { reason: 'winningScore', tMs: 306_000 },
     ])
+})
+
+test('play that goes on after a false goal is no break', () => {
+    const possessions = [
+        possessionFactory.build({ startMs: 61_000, endMs: 95_000 }),
+        possessionFactory.build({ startMs: 100_000, isRestart: true }),
+    ]
+
+    expect(findSplitSuggestions(buildRecord('AB', {}, possessions))).toEqual([])
 })
 
 test('a rejected goal does not count towards the winning score', () => {

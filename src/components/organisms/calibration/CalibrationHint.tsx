@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 import type { CornerValidity } from '@/analysis'
 import { AppText } from '@/components/atoms/AppText'
+import type { CalibrationState } from '@/hooks/calibration/useCalibration'
 import type { CornerSource } from '@/hooks/calibration/useCornerDraft'
 
 const SOURCE_HINTS: Record<CornerSource, string> = {
@@ -16,20 +17,25 @@ const PROBLEMS: Record<Exclude<CornerValidity, 'ok'>, string> = {
 }
 
 export interface CalibrationHintProps {
-    source: CornerSource
-    validity: CornerValidity
+    calibration: CalibrationState
+}
+
+function findProblem({ frame, validity }: CalibrationState): string | null {
+    if (frame.error !== undefined) return 'This frame could not be loaded. Choose another one'
+    return validity === 'ok' ? null : PROBLEMS[validity]
 }
 
 /** What to do next, or why the outline cannot be analyzed. */
-export function CalibrationHint({ source, validity }: CalibrationHintProps): JSX.Element {
+export function CalibrationHint({ calibration }: CalibrationHintProps): JSX.Element {
+    const problem = findProblem(calibration)
     return (
         <AppText
             aria-live="polite"
             variant="bodyStrong"
-            tone={validity === 'ok' ? 'text' : 'error'}
+            tone={problem ? 'error' : 'text'}
             maxFontSizeMultiplier={1.3}
         >
-            {validity === 'ok' ? SOURCE_HINTS[source] : PROBLEMS[validity]}
+            {problem ?? SOURCE_HINTS[calibration.draft.source]}
         </AppText>
     )
 }

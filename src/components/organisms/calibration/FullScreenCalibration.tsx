@@ -25,7 +25,7 @@ const MARGINS: Record<'landscape' | 'trimming' | 'unfolded', Margins> = {
 
 /** The layout in landscape and unfolded: the frame fills the display under floating controls. */
 export function FullScreenCalibration({ calibration, menu }: CalibrationLayoutProps): JSX.Element {
-    const { draft, validity, canAnalyze, analyze } = calibration
+    const { draft, canAnalyze, analyze } = calibration
     const navigation = useNavigation()
     const insets = useSafeAreaInsets()
     const { isUnfolded, width } = useLayout()
@@ -77,7 +77,7 @@ export function FullScreenCalibration({ calibration, menu }: CalibrationLayoutPr
                         style={videoStyles.pill}
                     />
                     <View style={[styles.hint, isUnfolded && { maxWidth: paneWidth - 56 }]}>
-                        <CalibrationHint source={draft.source} validity={validity} />
+                        <CalibrationHint calibration={calibration} />
                     </View>
                     {isUnfolded && <View style={styles.spacer} />}
                     <View style={[videoStyles.pill, styles.horizontal]}>

@@ -16,7 +16,7 @@ import { TrimControls } from './TrimControls'
 
 /** The layout of a folded phone held upright. */
 export function UprightCalibration({ calibration, menu }: CalibrationLayoutProps): JSX.Element {
-    const { aspectRatio, frame, draft, handles, validity, canAnalyze, analyze } = calibration
+    const { aspectRatio, frame, draft, handles, canAnalyze, analyze } = calibration
     const { width } = useLayout()
     const isWideFrame = aspectRatio > 1
     const wideFrameStyle = { height: width / aspectRatio, flexShrink: 1 }
@@ -31,7 +31,7 @@ export function UprightCalibration({ calibration, menu }: CalibrationLayoutProps
             </View>
             <Row gap="md" style={styles.hint}>
                 <View style={styles.fill}>
-                    <CalibrationHint source={draft.source} validity={validity} />
+                    <CalibrationHint calibration={calibration} />
                 </View>
                 <LinkButton
                     icon="rotate-right"

@@ -1,5 +1,6 @@
 import type { JSX } from 'react'
 import { Button } from '@/components/atoms/Button'
+import { useFullScreen } from '@/hooks/review/useFullScreen'
 import type { GoalDraft } from '@/hooks/review/useGoalActions'
 import { useReview } from '@/hooks/review/useReview'
 import { useBackAction } from '@/hooks/useBackAction'
@@ -31,7 +32,8 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
     const { playback } = review.selection
     const { draft } = goalActions
     const { isNarrow, isLandscape, isUnfolded } = useLayout()
-    const fullScreen = useToggle()
+    const aspectRatio = video.widthPx / video.heightPx
+    const fullScreen = useFullScreen(aspectRatio)
     const statisticsSheet = useToggle()
     const finishDialog = useToggle()
     // The editor needs its panel, so it suspends full screen.
@@ -93,7 +95,7 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
     return (
         <>
             <ReviewLayout
-                aspectRatio={video.widthPx / video.heightPx}
+                aspectRatio={aspectRatio}
                 isFullScreen={isFullScreen}
                 header={<ReviewHeader review={review} />}
                 video={<ReviewVideo setId={detail.set.id} video={video} playback={playback} />}

@@ -17,9 +17,10 @@ export interface ReviewHeaderProps {
 
 export function ReviewHeader({ review }: ReviewHeaderProps): JSX.Element {
     const { detail, video, pendingCount, selection, goalActions, lineupActions, split } = review
-    const { set, goals } = detail
+    const { set, goals, setNumber } = detail
     const { isNarrow } = useLayout()
     const replaceScreen = useReplaceScreen()
+    const title = setNumber === null || isNarrow ? 'Goal review' : `Goal review · Set ${setNumber}`
     const progress = formatCountOfTotal(goals.length - pendingCount, goals.length)
 
     const menuItems: MenuItem[] = [
@@ -46,12 +47,13 @@ export function ReviewHeader({ review }: ReviewHeaderProps): JSX.Element {
     }
 
     return (
-        <ScreenHeader title="Goal review">
+        <ScreenHeader title={title}>
             {goals.length > 0 && (
                 <AppText
                     variant="caption"
                     tone="muted"
                     aria-label={`${progress} checked`}
+                    aria-live="polite"
                     maxFontSizeMultiplier={1.3}
                 >
                     {isNarrow ? progress : `${progress} checked`}

@@ -11,6 +11,7 @@ import { SPACING } from '@/theme'
 import { SIDES } from '@/types'
 import { formatCountOfTotal, formatPercent, formatScore } from '@/utils/formatNumber'
 import { COLOR_LABELS } from '@/utils/labels'
+import { ChangePulse } from './ChangePulse'
 import { describeScore, TeamScore } from './TeamScore'
 
 /** The panel shares a fixed height with the video and the list. Its sheet scales fully. */
@@ -51,7 +52,9 @@ export function ScorePanel({ review, onOpenStatistics }: ScorePanelProps): JSX.E
             style={styles.panel}
         >
             <View style={styles.score}>
-                <TeamScore teams={teams} score={statistics.score} />
+                <ChangePulse value={describeScore(teams, statistics.score)}>
+                    <TeamScore teams={teams} score={statistics.score} />
+                </ChangePulse>
                 <AppText {...caption} tone="muted" numberOfLines={1}>
                     {isProvisional ? `${title} · ${confirmedText}` : confirmedText}
                 </AppText>
