@@ -126,7 +126,7 @@ test('a frame step moves the video by one frame', async ({ app, page }) => {
     expect((await getVideoTimeMs(page)) - startMs).toBeCloseTo(1000 / SAMPLE_FPS, 1)
 })
 
-test('ten goals take ten taps on one spot of a list that advances', async ({ app, page }) => {
+test('ten goals take ten taps, without scrolling', async ({ app, page }) => {
     await openSampleSet(app, 'review', { loopCount: 5 })
 
     for (let tapCount = 1; tapCount <= 10; tapCount++) {
