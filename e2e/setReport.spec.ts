@@ -9,6 +9,8 @@ import { openReport, openSection, selectSampleSet } from './support/setReport'
 import { expect, test } from './support/test'
 
 const HINGE_GUTTER = 48
+/** In millimeters of the table drawing: a ball beyond it is in Blue's goal. */
+const GOAL_LINE_X = 1150
 
 /** Red scores from the attack and from midfield, Blue from the attack. */
 const THREE_GOALS: Step[] = [
@@ -34,6 +36,14 @@ async function readCounts(locator: Locator): Promise<number[]> {
     await locator.first().waitFor()
     const labels = await locator.evaluateAll(elements => elements.map(({ ariaLabel }) => ariaLabel))
     return labels.map(label => Number(label?.match(/\d+/)?.[0]))
+}
+
+async function readBallX(page: Page): Promise<number> {
+    const ball = page
+        .getByRole('img', { name: /^Replay/ })
+        .locator('circle')
+        .last()
+    return Number(await ball.getAttribute('cx'))
 }
 
 function getFigure(page: Page, label: string): Locator {
@@ -147,14 +157,25 @@ test.describe('a done set', () => {
         await page.getByRole('button', { name: /^Red goal from the attack, 1–0/ }).click()
         const sheet = page.getByRole('dialog')
         await expect(sheet).toContainText(/Pass to own attack.*Shot, goal/)
-        const ball = sheet
-            .getByRole('img', { name: /^Replay/ })
-            .locator('circle')
-            .last()
-        await expect.poll(async () => Number(await ball.getAttribute('cx'))).toBeGreaterThan(1150)
+        await expect.poll(() => readBallX(page)).toBeGreaterThan(GOAL_LINE_X)
 
         await sheet.getByRole('button', { name: 'Next' }).click()
         await expect(sheet).toContainText('1–1 · Blue goal from the attack')
+    })
+
+    test('with Reduce Motion a replay opens at its end, and plays on request', async ({
+        app,
+        page,
+    }) => {
+        await page.emulateMedia({ reducedMotion: 'reduce' })
+        await openReport(app)
+        await openSection(page, 'Rallies')
+        await page.getByRole('button', { name: /^Red goal from the attack/ }).click()
+        await expect.poll(() => readBallX(page)).toBeGreaterThan(0)
+        expect(await readBallX(page)).toBeGreaterThan(GOAL_LINE_X)
+
+        await page.getByRole('button', { name: 'Play again' }).click()
+        await expect.poll(() => readBallX(page)).toBeLessThan(GOAL_LINE_X)
     })
 
     test('deleting asks first, then returns to the list', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { cumsum, pairs } from 'd3-array'
+import clamp from 'lodash/clamp'
 import { useMemo, type JSX } from 'react'
 import Animated, { interpolate, useAnimatedProps, type SharedValue } from 'react-native-reanimated'
 import { Circle, Path, Rect } from 'react-native-svg'
@@ -6,13 +7,16 @@ import { toDrawingPoint } from '@/components/drawings/drawingGeometry'
 import { TableDrawing } from '@/components/drawings/TableDrawing'
 import type { ReplayKeyframe } from '@/statistics'
 import { useTheme } from '@/theme'
-import { BALL_DIAMETER_MM, GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
+import { GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 import type { BySide, TeamColor } from '@/types'
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle)
 const AnimatedPath = Animated.createAnimatedComponent(Path)
 
-const BALL_RADIUS = BALL_DIAMETER_MM / 2
+/** Larger than life, to be seen on a phone. */
+const BALL_RADIUS = 23
+const BALL_OUTLINE_WIDTH = 6
+const BALL_MARGIN = BALL_RADIUS + BALL_OUTLINE_WIDTH / 2
 const GOAL_DEPTH = 10
 
 export interface ReplayDrawingProps {
@@ -34,8 +38,8 @@ interface BallPath {
 
 function createBallPath(keyframes: readonly ReplayKeyframe[]): BallPath {
     const points = keyframes.map(toDrawingPoint).map(({ x, y }) => ({
-        x: Math.min(TABLE_LENGTH_MM - BALL_RADIUS, Math.max(BALL_RADIUS, x)),
-        y,
+        x: clamp(x, BALL_MARGIN, TABLE_LENGTH_MM - BALL_MARGIN),
+        y: clamp(y, BALL_MARGIN, TABLE_WIDTH_MM - BALL_MARGIN),
     }))
     const lengths = pairs(points, (from, to) => Math.hypot(to.x - from.x, to.y - from.y))
     return {
@@ -89,10 +93,10 @@ export function ReplayDrawing({
             />
             <AnimatedCircle
                 animatedProps={ballProps}
-                r={BALL_RADIUS + 6}
+                r={BALL_RADIUS}
                 fill={colors.ball}
                 stroke={colors.accent}
-                strokeWidth={6}
+                strokeWidth={BALL_OUTLINE_WIDTH}
             />
         </TableDrawing>
     )

@@ -4,7 +4,8 @@ import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 import { useLayout } from '@/hooks/useLayout'
 import { PaneRow } from './PaneRow'
-import { describeTeam, type ReportTeams } from './Scoreboard'
+import { describeTeam } from './reportText'
+import type { ReportTeams } from './Scoreboard'
 import { SubjectSwatch } from './SubjectSwatch'
 
 export interface PaneHeadersProps {

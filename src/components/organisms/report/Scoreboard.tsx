@@ -6,13 +6,16 @@ import { Row } from '@/components/atoms/Row'
 import { useLayout } from '@/hooks/useLayout'
 import { SPACING } from '@/theme'
 import type { ReportSubject } from './reportSubject'
+import { describeTeam } from './reportText'
 import { SubjectSwatch } from './SubjectSwatch'
+
+const MAX_NAME_LINE_COUNT = 3
 
 /** A team with its result: goals in a set, sets won in a match. */
 export interface ReportTeam extends ReportSubject {
     /** The players. It may equal `label`, which is then not repeated. */
     name: string
-    /** The players of `name` one by one. A pair then takes a line each, so both always show. */
+    /** The players of `name` one by one. Each then takes a line, so that a long name hides no other. */
     playerNames?: readonly string[]
     score: number
 }
@@ -23,12 +26,12 @@ export interface ScoreboardProps {
     teams: ReportTeams
 }
 
-export function describeTeam({ name, label }: ReportTeam): string {
-    return name === label ? name : `${name} (${label})`
-}
-
-function listNameLines({ name, playerNames }: ReportTeam): readonly string[] {
-    return playerNames?.length === 2 ? playerNames : [name]
+function listNameLines({ name, playerNames = [name] }: ReportTeam): readonly string[] {
+    if (playerNames.length <= MAX_NAME_LINE_COUNT) {
+        return playerNames
+    }
+    const shownNames = playerNames.slice(0, MAX_NAME_LINE_COUNT - 1)
+    return [...shownNames, `and ${playerNames.length - shownNames.length} more`]
 }
 
 /** Both teams on either side of the score. */
@@ -38,7 +41,7 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
         isNarrow || teams.some(({ score }) => score >= 10) ? 'display' : 'figureLarge'
     const isSquad = teams.some(({ playerNames = [] }) => playerNames.length > 2)
     const nameVariant = isNarrow ? 'bodyStrong' : 'name'
-    const maxLineCount = isSquad ? 3 : 2
+
     const [left, right] = teams.map((team, index) => (
         <View style={styles.team}>
             <Row style={index === 1 && styles.mirrored}>
@@ -54,7 +57,7 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
                     key={lineIndex}
                     variant={isSquad ? 'captionStrong' : nameVariant}
                     align={index === 1 ? 'right' : 'left'}
-                    numberOfLines={lines.length > 1 ? 1 : maxLineCount}
+                    numberOfLines={lines.length > 1 ? 1 : 2}
                     maxFontSizeMultiplier={1.3}
                 >
                     {line}

@@ -76,9 +76,9 @@ const useStyles = createStyleHook(({ colors }) =>
             elevation: 0,
             shadowOpacity: 0,
         },
-        tab: { width: 'auto', minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.sm + 2 },
+        tab: { width: 'auto', minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.sm },
         label: { ...TYPE_SCALE.bodyStrong, marginHorizontal: 0 },
-        tabs: { paddingHorizontal: SPACING.sm - 2 },
+        tabs: { paddingHorizontal: SPACING.sm },
         indicator: { height: 3, backgroundColor: colors.accent },
     }),
 )

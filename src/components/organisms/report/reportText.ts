@@ -6,6 +6,11 @@ export interface Statement {
     message: string
 }
 
+/** "Mara · Jonas (Red)". */
+export function describeTeam({ name, label }: { name: string; label: string }): string {
+    return name === label ? name : `${name} (${label})`
+}
+
 /** "3 of 9". */
 export function formatRate({ count, total }: Rate): string {
     return formatCountOfTotal(count, total)

@@ -10,9 +10,9 @@ import { ReportCard } from './ReportCard'
 
 function describeInterceptions({ interceptedBy }: Clearances): string {
     const parts = RODS_FROM_FRONT.filter(rod => interceptedBy[rod] > 0).map(
-        rod => `${rod} ${formatInteger(interceptedBy[rod])}`,
+        rod => `${rod} (${formatInteger(interceptedBy[rod])})`,
     )
-    return `Intercepted by their ${parts.join(' · ')}`
+    return `Intercepted by their ${parts.join(', ')}`
 }
 
 /** One subject's clearances, as three bars that sum to the total. */

@@ -1,6 +1,6 @@
 import { getClearances, getClearancesKept, getShotsStopped, summarizeDefense } from '@/statistics'
-import { formatCount } from '@/utils/formatNumber'
-import { createCountValue, createRateValue, type Figure } from './figure'
+
+import { createCountValue, createGoalsValue, createRateValue, type Figure } from './figure'
 
 export const CLEARANCES_KEPT: Figure = {
     label: 'Clearances kept',
@@ -45,15 +45,15 @@ export const BACK_FIGURES: Figure[] = [
         label: 'Goals from the back',
         explanation:
             'Goals shot from the defense or the goalie, with the number of shots they took. A goal is not counted as a clearance.',
-        getValue: counts => {
-            const { count, total } = summarizeDefense(counts).goalsFromBack
-            return createCountValue(count, formatCount(total, 'shot'))
-        },
+        getValue: counts => createGoalsValue(summarizeDefense(counts).goalsFromBack),
     },
     {
-        label: 'Came straight back',
+        label: 'Bounced back',
         explanation:
-            'Balls played forward that bounced back to the team’s own defense or goalie. They are not counted as clearances.',
-        getValue: counts => createCountValue(getClearances(counts).cameBack),
+            'Balls that came straight back to the team’s own defense or goalie, out of all that were played forward. They are not counted as clearances.',
+        getValue: counts => {
+            const { cameBack, total } = getClearances(counts)
+            return createRateValue({ count: cameBack, total: cameBack + total })
+        },
     },
 ]

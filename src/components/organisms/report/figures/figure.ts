@@ -1,5 +1,5 @@
 import { getRatio, type Counts, type Rate } from '@/statistics'
-import { formatCountOfTotal, formatInteger, formatPercent } from '@/utils/formatNumber'
+import { formatCount, formatCountOfTotal, formatInteger, formatPercent } from '@/utils/formatNumber'
 
 export interface FigureValue {
     text: string
@@ -35,6 +35,15 @@ export function createRateValue(rate: Rate): FigureValue {
 
 export function createCountValue(count: number, detail?: string): FigureValue {
     return { text: formatInteger(count), detail, scale: 'amount', magnitude: count }
+}
+
+/** A number of goals whose bar is their share of the shots. */
+export function createGoalsValue(goalsOfShots: Rate): FigureValue {
+    return {
+        ...createRateValue(goalsOfShots),
+        text: formatInteger(goalsOfShots.count),
+        detail: formatCount(goalsOfShots.total, 'shot'),
+    }
 }
 
 /** "33%, 3 of 9", for the screen reader. */

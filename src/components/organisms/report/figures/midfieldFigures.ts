@@ -1,6 +1,6 @@
 import { getPassSuccess, summarizeMidfield, type Destination } from '@/statistics'
-import { formatCount } from '@/utils/formatNumber'
-import { createCountValue, createRateValue, type Figure } from './figure'
+
+import { createCountValue, createGoalsValue, createRateValue, type Figure } from './figure'
 
 export const PASS_SUCCESS: Figure = {
     label: 'Midfield passes',
@@ -14,10 +14,7 @@ export const MIDFIELD_FIGURES: Figure[] = [
     {
         label: 'Direct goals',
         explanation: 'Goals shot straight from the midfield rod, with the number of shots it took.',
-        getValue: counts => {
-            const { count, total } = summarizeMidfield(counts).directGoals
-            return createCountValue(count, formatCount(total, 'shot'))
-        },
+        getValue: counts => createGoalsValue(summarizeMidfield(counts).directGoals),
     },
     {
         label: 'Passes stolen',

@@ -5,12 +5,16 @@ import { LinkButton } from '@/components/atoms/LinkButton'
 import { Row } from '@/components/atoms/Row'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { ReplayDrawing } from '@/components/charts/ReplayDrawing'
+import { useLayout } from '@/hooks/useLayout'
 import { createReplayKeyframes } from '@/statistics'
 import { SPACING } from '@/theme'
 import type { SetReportData } from '../set/setReportData'
 import { PossessionLine } from './PossessionLine'
 import type { RallyItem } from './rallyText'
 import { useReplay } from './useReplay'
+
+/** Leaves room for Play again under the table on a phone in landscape. */
+const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.85
 
 export interface RallyReplayProps {
     report: SetReportData
@@ -22,6 +26,7 @@ export interface RallyReplayProps {
 export function RallyReplay({ report, item }: RallyReplayProps): JSX.Element {
     const { rally, title, subtitle } = item
     const { teams } = report.set
+    const { height } = useLayout()
     const keyframes = useMemo(() => createReplayKeyframes(rally), [rally])
     const { elapsedMs, possessionIndex, play } = useReplay(keyframes)
     const firstReplayedIndex = keyframes[0].possessionIndex
@@ -36,12 +41,14 @@ export function RallyReplay({ report, item }: RallyReplayProps): JSX.Element {
     ))
     return (
         <View style={styles.replay}>
-            <ReplayDrawing
-                description={`Replay of the ball’s path. ${title}. ${subtitle}.`}
-                keyframes={keyframes}
-                elapsedMs={elapsedMs}
-                colors={{ A: teams.A.color, B: teams.B.color }}
-            />
+            <View style={[styles.drawing, { maxWidth: height * MAX_WIDTH_PER_WINDOW_HEIGHT }]}>
+                <ReplayDrawing
+                    description={`Replay of the ball’s path. ${title}. ${subtitle}.`}
+                    keyframes={keyframes}
+                    elapsedMs={elapsedMs}
+                    colors={{ A: teams.A.color, B: teams.B.color }}
+                />
+            </View>
             <Row isSpread>
                 <AppText variant="caption" tone="muted" style={styles.subtitle}>
                     {subtitle}
@@ -61,6 +68,7 @@ export function RallyReplay({ report, item }: RallyReplayProps): JSX.Element {
 
 const styles = StyleSheet.create({
     replay: { gap: SPACING.xs },
+    drawing: { width: '100%', alignSelf: 'center' },
     subtitle: { flex: 1 },
     earlier: { gap: SPACING.xs, marginTop: SPACING.md },
 })

@@ -1,8 +1,8 @@
 import { getConversion, getPassSuccess, type Counts, type Rate } from '@/statistics'
 import { formatPercent, formatScore } from '@/utils/formatNumber'
 import { hasRodStatistics } from '../reportSubject'
-import { formatRate } from '../reportText'
-import { describeTeam, type ReportTeams } from '../Scoreboard'
+import { describeTeam, formatRate } from '../reportText'
+import type { ReportTeams } from '../Scoreboard'
 
 export interface ShareSummary {
     /** What was played and when: "Club night · Set 2 · 11 Jan 2027". */
