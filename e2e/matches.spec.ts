@@ -182,3 +182,15 @@ test('deleting a tournament keeps its matches', async ({ app, page }) => {
     await expect(page.getByRole('button', { name: /^Spring Cup/ })).toHaveCount(0)
     await expect(page.getByRole('button', { name: 'Final. Ana 3, Ben 2' })).toBeVisible()
 })
+
+test('a tap beside a dialog dismisses it', async ({ app, page }) => {
+    await app.loadLibrary(matchLibrary)
+    await app.start()
+    await openCompetition(page, 'Final')
+    await page.getByRole('button', { name: 'Next set' }).click()
+    await page.getByRole('dialog').waitFor()
+
+    await page.mouse.click(5, 100)
+
+    await expect(page.getByRole('dialog')).toBeHidden()
+})

@@ -30,7 +30,7 @@ scene('matches of the sample season', async ({ app, page, capture }) => {
     await capture('match-sets')
     await page.getByRole('button', { name: 'Next set' }).click()
     await capture('match-next-set')
-    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 5, y: 80 } })
+    await page.getByTestId('backdrop').click({ position: { x: 5, y: 80 } })
     await page.getByRole('tab', { name: 'Overview' }).click()
     await capture('match-overview')
     await page.getByRole('button', { name: 'More actions' }).click()

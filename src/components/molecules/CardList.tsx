@@ -10,23 +10,25 @@ export interface CardListProps<Item> {
     getKey: (item: Item) => string
     renderCard: (item: Item) => ReactElement
     header?: ReactElement
+    /** For a list that is itself one pane. */
+    isSingleColumn?: boolean
     emptyState?: ReactElement
 }
 
 /** A virtualized list of cards, with one column in each pane. */
 export function CardList<Item>(props: CardListProps<Item>): JSX.Element {
     const { items, getKey, renderCard, header, emptyState } = props
-    const { hasPanes } = useLayout()
+    const hasTwoColumns = useLayout().hasPanes && !props.isSingleColumn
 
     function renderItem({ item, index }: { item: Item; index: number }): JSX.Element {
         const gutterStyle = index % 2 === 0 ? styles.leftCell : styles.rightCell
-        return <View style={[styles.cell, hasPanes && gutterStyle]}>{renderCard(item)}</View>
+        return <View style={[styles.cell, hasTwoColumns && gutterStyle]}>{renderCard(item)}</View>
     }
 
     return (
         <FlashList
             data={items}
-            numColumns={hasPanes ? 2 : 1}
+            numColumns={hasTwoColumns ? 2 : 1}
             keyExtractor={getKey}
             renderItem={renderItem}
             ListHeaderComponent={header}

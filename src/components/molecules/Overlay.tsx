@@ -1,5 +1,5 @@
 import { useEffect, useState, type JSX, type ReactNode } from 'react'
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLayout } from '@/hooks/useLayout'
@@ -45,6 +45,13 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
                 style={styles.wrapper}
                 contentContainerStyle={styles.container}
             >
+                {/* Paper's surface fills the window here, so it covers Paper's own backdrop. */}
+                <Pressable
+                    aria-hidden
+                    testID="backdrop"
+                    onPress={onDismiss}
+                    style={StyleSheet.absoluteFill}
+                />
                 <KeyboardAvoidingView
                     behavior="padding"
                     style={[styles.container, isBottom && styles.bottomAligned, margins]}

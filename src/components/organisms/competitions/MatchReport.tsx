@@ -20,15 +20,16 @@ export interface MatchReportProps {
 
 export function MatchReport({ detail, result }: MatchReportProps): JSX.Element {
     const { match, counts } = detail
-    const { joinPlayerNames } = usePlayerNames()
+    const { getPlayerName, joinPlayerNames } = usePlayerNames()
     const teams = useMemo((): ReportTeams => {
         const createTeam = (index: number): ReportTeam => {
             const { playerIds, color, setsWon } = result.teams[index]
             const name = joinPlayerNames(playerIds)
-            return { name, label: name, color, score: setsWon, counts: counts[index] }
+            const playerNames = playerIds.map(getPlayerName)
+            return { name, playerNames, label: name, color, score: setsWon, counts: counts[index] }
         }
         return [createTeam(0), createTeam(1)]
-    }, [result, counts, joinPlayerNames])
+    }, [result, counts, getPlayerName, joinPlayerNames])
     const tabs = [
         { key: 'sets', title: 'Sets', content: <MatchSetsPage detail={detail} result={result} /> },
         ...(hasRodStatistics(teams) ? createReportTabs(teams) : []),

@@ -28,7 +28,7 @@ export function TournamentCard(props: TournamentCardProps): JSX.Element {
                 score: standing.matchesWon,
                 result: index === 0 && standing.matchesWon > 0 ? 'won' : 'lost',
             }))}
-            footer={standings.length > 0 ? `Wins in ${matchCount}` : matchCount}
+            footer={standings.length > 0 ? `Ranked by wins · ${matchCount}` : matchCount}
             onPress={() => navigation.navigate('Tournament', { competitionId: tournament.id })}
         />
     )

@@ -8,10 +8,12 @@ import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { BracketIllustration } from '@/components/drawings/BracketIllustration'
 import { CardList } from '@/components/molecules/CardList'
 import { EmptyState } from '@/components/molecules/EmptyState'
+import { ScrollContent } from '@/components/molecules/ScrollContent'
+import { useLayout } from '@/hooks/useLayout'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import type { TournamentEntry } from '@/services/data/competitions/listCompetitionResults'
 import { computeStandings } from '@/statistics'
-import { SPACING } from '@/theme'
+import { HINGE_GUTTER, SPACING } from '@/theme'
 import { MatchCard } from './MatchCard'
 import { describeCompetition } from './matchText'
 import { StandingsCard } from './StandingsCard'
@@ -19,6 +21,7 @@ import { useNewCompetition } from './useNewCompetition'
 
 export function TournamentOverview({ tournament, matches }: TournamentEntry): JSX.Element {
     const navigation = useNavigation()
+    const { hasPanes } = useLayout()
     const playerNames = usePlayerNames()
     const openForm = useNewCompetition()
     const openNewMatch = (): void => openForm('match', tournament)
@@ -42,25 +45,41 @@ export function TournamentOverview({ tournament, matches }: TournamentEntry): JS
         )
     }
     const standings = computeStandings(matches.flatMap(({ result }) => result ?? []))
-    return (
+    const summary = (
         <>
-            <CardList
-                items={matches}
-                getKey={entry => entry.match.id}
-                renderCard={entry => <MatchCard {...entry} playerNames={playerNames} />}
-                header={
-                    <View style={styles.header}>
-                        <AppText tone="muted">{describeCompetition(tournament)}</AppText>
-                        {standings.length > 0 && <StandingsCard standings={standings} />}
-                        <SectionLabel>Matches</SectionLabel>
-                    </View>
-                }
-            />
-            <FloatingButton label="New match" icon="plus" onPress={openNewMatch} />
+            <AppText tone="muted">{describeCompetition(tournament)}</AppText>
+            {standings.length > 0 && <StandingsCard standings={standings} />}
         </>
+    )
+    return (
+        <View style={styles.panes}>
+            {hasPanes && (
+                <View style={styles.pane}>
+                    <ScrollContent contentStyle={styles.summary}>{summary}</ScrollContent>
+                </View>
+            )}
+            <View style={styles.pane}>
+                <CardList
+                    isSingleColumn
+                    items={matches}
+                    getKey={entry => entry.match.id}
+                    renderCard={entry => <MatchCard {...entry} playerNames={playerNames} />}
+                    header={
+                        <View style={styles.summary}>
+                            {!hasPanes && summary}
+                            <SectionLabel>Matches</SectionLabel>
+                        </View>
+                    }
+                />
+            </View>
+            <FloatingButton label="New match" icon="plus" onPress={openNewMatch} />
+        </View>
     )
 }
 
 const styles = StyleSheet.create({
-    header: { gap: SPACING.md },
+    // Each pane has its own margins, which complete the gutter.
+    panes: { flex: 1, flexDirection: 'row', gap: HINGE_GUTTER - 2 * SPACING.lg },
+    pane: { flex: 1 },
+    summary: { gap: SPACING.sm, paddingTop: 0 },
 })

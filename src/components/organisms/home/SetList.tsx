@@ -9,7 +9,7 @@ import { usePlayerNames } from '@/hooks/usePlayerNames'
 import type { SetListItem } from '@/services/data/sets/listSets'
 import { HINGE_GUTTER, SPACING } from '@/theme'
 import { formatDayHeading, formatTimeOfDay } from '@/utils/formatTime'
-import { FORMAT_LABELS } from '@/utils/labels'
+import { formatSetOccasion } from '@/utils/labels'
 import { groupIntoDayRows, type DayRow } from '@/utils/dayRows'
 import { OrphanedVideoList } from './OrphanedVideoList'
 
@@ -18,9 +18,8 @@ export interface SetListProps {
     sets: SetListItem[]
 }
 
-function getCaption({ recordedAt, matchName, setNumber, format }: SetListItem): string {
-    const context = matchName === null ? FORMAT_LABELS[format] : `${matchName} · Set ${setNumber}`
-    return `${formatTimeOfDay(recordedAt)} · ${context}`
+function getCaption(set: SetListItem): string {
+    return `${formatTimeOfDay(set.recordedAt)} · ${formatSetOccasion(set.format, set)}`
 }
 
 export function SetList({ sets }: SetListProps): JSX.Element {
