@@ -8,6 +8,9 @@ import { findTouches } from './possessions/touches'
 import { findStoppages, isDeadBall, type Stoppage } from './stoppages'
 import type { IndexRange, Track } from './track'
 
+/** Fetching, serving and scoring a ball takes longer than this. */
+const MIN_GOAL_INTERVAL_MS = 3000
+
 export interface TrackEvents {
     possessions: Possession[]
     /** Pending candidates in time order. */
@@ -23,7 +26,9 @@ function splitIntoRallies(path: BallPath, stoppages: readonly Stoppage[]): Rally
     const rallies: Rally[] = []
     let firstIndex = 0
     for (const stoppage of stoppages) {
-        const goal = findGoalCandidate(path, firstIndex, stoppage)
+        const isTooSoon =
+            stoppage.startMs - (rallies.at(-1)?.goal?.tMs ?? -Infinity) < MIN_GOAL_INTERVAL_MS
+        const goal = isTooSoon ? null : findGoalCandidate(path, firstIndex, stoppage)
         if (goal || isDeadBall(path, stoppage)) {
             const { lastIndex } = stoppage
             rallies.push({ firstIndex, lastIndex, goal })
@@ -61,8 +66,16 @@ export function findEvents(
             ? attributeGoal(path, allTouches, goal)
             : { touches: allTouches, scoringTouch: null }
         const countedTouches = touches.filter(touch => touch.kind !== 'deflection')
+        const rallyBreaks = breaks.filter(
+            ({ startMs, endMs }) =>
+                endMs > path.timesMs[rally.firstIndex] && startMs < path.timesMs[rally.lastIndex],
+        )
         const rallyPossessions = countedTouches.map((touch, index) =>
-            createPossession(path, touch, { id: createId(), isRestart: index === 0, breaks }),
+            createPossession(path, touch, {
+                id: createId(),
+                isRestart: index === 0,
+                breaks: rallyBreaks,
+            }),
         )
         possessions.push(...rallyPossessions)
         if (goal) {

@@ -1,14 +1,21 @@
-import { TABLE_LENGTH_MM, type Point, type TimeRange } from '@/types'
+import { BALL_DIAMETER_MM, TABLE_LENGTH_MM, type Point, type TimeRange } from '@/types'
 import { findStillIntervals } from './breaks'
-import { isInsideGoal } from './geometry/goalMouth'
+import { computeMissMm, isInsideGoal } from './geometry/goalMouth'
 import { getZoneIndex } from './geometry/zones'
 import { computeDistanceMm, getPositionMm, type BallPath } from './path/ballPath'
-import { isGapEstimated, MIN_ABSENCE_MS, MIN_STRUCK_SPEED_MPS } from './path/hiddenBall'
+import { isGapEstimated, MIN_ABSENCE_MS } from './path/hiddenBall'
 import { measureLocalVelocity } from './path/motion'
+import { MIN_STRIKE_SPEED_MPS } from './speeds'
 import type { Track } from './track'
 
 /** A ball that comes back within this distance may have been hidden all the time. */
 const MAX_HIDDEN_TRAVEL_MM = 200
+/** From the center line to a ball's diameter before an end line. */
+const MIN_END_LINE_OFFSET_MM = TABLE_LENGTH_MM / 2 - BALL_DIAMETER_MM
+/** Players notice an in-and-out and take the ball within this time. */
+export const MAX_PICK_UP_DELAY_MS = 7000
+/** The tracker may follow a carried ball, so after one seen in a goal a short gap is enough. */
+const MIN_PICK_UP_MS = 400
 const MIN_REBOUND_SPEED_MPS = 0.4
 const VELOCITY_WINDOW_MS = 100
 const MIN_STILL_MS = 700
@@ -45,7 +52,7 @@ function describeReappearance(track: Track, path: BallPath, lastIndex: number): 
         isContinuous:
             isEstimated ||
             computeDistanceMm(path, lastIndex, nextIndex) <= MAX_HIDDEN_TRAVEL_MM ||
-            Math.abs(velocity.x) >= MIN_STRUCK_SPEED_MPS,
+            Math.abs(velocity.x) >= MIN_STRIKE_SPEED_MPS,
         isEstimated,
         isInSameZone: lastZoneIndex === nextZoneIndex,
     }
@@ -65,12 +72,12 @@ function createStoppage(track: Track, path: BallPath, lastIndex: number): Stoppa
     }
 }
 
-/** Whether the track jumps from a ball inside a goal to something that did not fly out of it. */
+/** Whether the track jumps from a ball at a goal line to something that did not fly out of it. */
 function isLostInGoal(path: BallPath, index: number): boolean {
     const scan = { fromIndex: index + 1, toIndex: path.sampleCount - 1 }
     const { x } = measureLocalVelocity(path, scan, 0, 0)
     return (
-        isInsideGoal(getPositionMm(path, index)) &&
+        computeMissMm(path.yMm[index]) < 0 &&
         computeDistanceMm(path, index, index + 1) > MAX_HIDDEN_TRAVEL_MM &&
         Math.abs(x) < MIN_REBOUND_SPEED_MPS
     )
@@ -79,11 +86,17 @@ function isLostInGoal(path: BallPath, index: number): boolean {
 export function findStoppages(track: Track, path: BallPath): Stoppage[] {
     const { sampleCount, timesMs, xMm } = path
     const stoppages: Stoppage[] = []
+    let lastInGoalMs = -Infinity
     for (let index = 0; index < sampleCount; index++) {
         const gapMs = index < sampleCount - 1 ? timesMs[index + 1] - timesMs[index] : Infinity
+        const isAtEndLine = Math.abs(xMm[index] - TABLE_LENGTH_MM / 2) >= MIN_END_LINE_OFFSET_MM
+        if (isAtEndLine && isInsideGoal(getPositionMm(path, index))) {
+            lastInGoalMs = timesMs[index]
+        }
         if (
             gapMs >= MIN_ABSENCE_MS ||
-            ((xMm[index] < 0 || xMm[index] > TABLE_LENGTH_MM) && isLostInGoal(path, index))
+            (gapMs >= MIN_PICK_UP_MS && timesMs[index] - lastInGoalMs <= MAX_PICK_UP_DELAY_MS) ||
+            (isAtEndLine && isLostInGoal(path, index))
         ) {
             stoppages.push(createStoppage(track, path, index))
         }
@@ -101,7 +114,7 @@ export function isDeadBall(
     }
     const scan = { fromIndex: lastIndex, toIndex: 0 }
     const { x, y } = measureLocalVelocity(path, scan, Infinity, VELOCITY_WINDOW_MS)
-    const hasLeftTable = Math.hypot(x, y) >= MIN_STRUCK_SPEED_MPS && rodsStillMs !== null
+    const hasLeftTable = Math.hypot(x, y) >= MIN_STRIKE_SPEED_MPS && rodsStillMs !== null
     const { isContinuous, isEstimated, isInSameZone } = reappearance
     return !isEstimated && (hasLeftTable || !(isContinuous || isInSameZone))
 }

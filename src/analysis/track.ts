@@ -139,10 +139,11 @@ export class Track {
     }
 
     /** Returns a copy that has no ball in `ranges`. */
-    removeBall(ranges: readonly IndexRange[]): Track {
+    removeBall(ranges: readonly TimeRange[]): Track {
         const values = this.values.slice()
-        for (const { firstIndex, lastIndex } of ranges) {
-            for (let index = firstIndex; index <= lastIndex; index++) {
+        for (const { startMs, endMs } of ranges) {
+            const endIndex = this.findFrameIndex(endMs)
+            for (let index = this.findFrameIndex(startMs); index < endIndex; index++) {
                 values[index * FIELD_COUNT + FIELD_OFFSETS.confidence] = 0
             }
         }

@@ -50,6 +50,16 @@ describe('a normal goal', () => {
         expect(goals[0].confidence).toBeLessThan(0.7)
     })
 
+    it('is timed by the rods when the ball is hidden before an unseen shot', () => {
+        const { goals } = addServe(buildAttack().wait(2300, ABSENT)).analyze()
+        expect(goals[0].tMs).toBeCloseTo(3600, -2)
+    })
+
+    it('is found when the last shot of the video is not seen', () => {
+        const builder = buildAttack().wait(2000, { ...ABSENT, hasActiveRods: false })
+        expect(builder.analyze().goals).toMatchObject([{ team: 'A' }])
+    })
+
     it('is found when the video ends right after it', () => {
         expect(buildShot().wait(300, ABSENT).analyze().goals).toHaveLength(1)
     })
@@ -87,6 +97,13 @@ describe('a normal goal', () => {
         expect(goals[0]).toMatchObject({ isOwnGoal: false, possessionId: possessions[0].id })
     })
 
+    it('is no own goal when the ball trickles in off the goalie', () => {
+        const builder = buildAttack().moveTo(1110, 300, 5).moveTo(1200, 400, 0.2)
+        const analysis = addServe(builder).analyze()
+        expect(analysis.goals).toMatchObject([{ isOwnGoal: false }])
+        expect(listRods(analysis)).not.toContain('B goalie')
+    })
+
     it("is an own goal when it comes from the conceding team's rod", () => {
         const builder = new TrackBuilder(ROD_MM.defenseB).wait(1000).playTo(1200, 1)
         const { goals, possessions } = addServe(builder).analyze()
@@ -113,6 +130,11 @@ describe('an in-and-out goal', () => {
     it('is found when the video ends before the serve', () => {
         const builder = buildInAndOut().wait(800, { ...ABSENT, hasActiveRods: false })
         expect(builder.analyze().goals).toMatchObject([{ type: 'inOut' }])
+    })
+
+    it('is not taken for a goal at the other end, where the ball rebounds next', () => {
+        const builder = buildAttack().playTo(END_WALL_MM, 12).playTo(18, 5).playTo(500, 1)
+        expect(addServe(builder).analyze().goals).toMatchObject([{ team: 'A', type: 'inOut' }])
     })
 
     it('separates the rolling ball from a serve on the same rod', () => {
@@ -142,6 +164,12 @@ describe('no goal is proposed', () => {
 
     it('for a shot that is deflected off the table', () => {
         const builder = buildAttack().playTo(950, 7).moveTo(920, 460, 2.5)
+        expect(addServe(builder).analyze().goals).toEqual([])
+    })
+
+    it('for a post rebound when a later shot leaves the table', () => {
+        const builder = buildAttack().moveTo(END_WALL_MM, 440, 8).moveTo(ROD_MM.attackA, 300, 2)
+        builder.wait(1000).playTo(950, 7).moveTo(920, 680, 2.5)
         expect(addServe(builder).analyze().goals).toEqual([])
     })
 

@@ -41,6 +41,11 @@ describe('a possession', () => {
         expect(listRods(builder.analyze())).toEqual(['A defense', 'B defense'])
     })
 
+    it('is not given to a rod that a ball creeps past', () => {
+        const builder = new TrackBuilder(ROD_MM.midfieldA).holdAndPassTo(ROD_MM.attackA, 0.02)
+        expect(listRods(builder.analyze())).not.toContain('B midfield')
+    })
+
     it('is not given for a slow bounce off the end wall', () => {
         const builder = new TrackBuilder(ROD_MM.attackA, 100).wait(1000).playTo(1182, 0.5)
         builder.playTo(ROD_MM.defenseB, 0.3).wait(1000)
@@ -71,6 +76,19 @@ describe('a possession', () => {
     it('ends at the release when the ball is hidden until then', () => {
         const builder = buildAttack().wait(700, HIDDEN).playTo(ROD_MM.goalieB, 3).wait(500)
         expect(builder.analyze().possessions[1].endMs).toBeCloseTo(2800, -2)
+    })
+
+    it('is found when the ball is hidden from before the catch until after the release', () => {
+        const builder = new TrackBuilder(ROD_MM.midfieldA).wait(1000).playTo(780, 2)
+        builder.playTo(ROD_MM.attackA, 2, HIDDEN).wait(800, HIDDEN).playTo(880, 6, HIDDEN)
+        const analysis = builder.playTo(ROD_MM.goalieB, 6).wait(500).analyze()
+        expect(listRods(analysis)).toEqual(['A midfield', 'A attack', 'B goalie'])
+    })
+
+    it('is not given for a ball that rolls on while hidden', () => {
+        const builder = new TrackBuilder(ROD_MM.midfieldA).wait(1000).playTo(760, 0.4)
+        builder.playTo(900, 0.4, HIDDEN).playTo(ROD_MM.goalieB, 0.4).wait(500)
+        expect(listRods(builder.analyze())).toEqual(['A midfield', 'B goalie'])
     })
 
     it('stores the share of its frames in which the ball was seen', () => {

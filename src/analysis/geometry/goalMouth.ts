@@ -1,4 +1,4 @@
-import { BALL_DIAMETER_MM, GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
+import { GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 import type { BySide, Point, Side } from '@/types'
 
 const MIN_INSIDE_DEPTH_MM = 10
@@ -27,8 +27,8 @@ export function projectToGoalLine(positionMm: Point, velocityMps: Point, team: S
     return { x, y: positionMm.y + ((x - positionMm.x) * velocityMps.y) / velocityMps.x }
 }
 
-/** Whether the ball is farther past a goal line than an error of the corners could put it. */
+/** Whether the ball is farther past a goal line, and between the posts, than an error of the corners could put it. */
 export function isInsideGoal({ x, y }: Point): boolean {
     const depthMm = Math.max(-x, x - TABLE_LENGTH_MM)
-    return depthMm >= MIN_INSIDE_DEPTH_MM && computeMissMm(y) < BALL_DIAMETER_MM / 2
+    return depthMm >= MIN_INSIDE_DEPTH_MM && computeMissMm(y) <= -MIN_INSIDE_DEPTH_MM
 }

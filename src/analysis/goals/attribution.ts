@@ -1,8 +1,8 @@
 import { ATTACK_DIRECTIONS } from '../geometry/goalMouth'
 import type { BallPath } from '../path/ballPath'
 import { findLastStationaryMs } from '../possessions/createPossession'
-import { MIN_SHOT_SPEED_MPS } from '../possessions/release'
 import type { Touch } from '../possessions/touches'
+import { MIN_SHOT_SPEED_MPS } from '../speeds'
 import type { GoalCandidate } from './candidate'
 
 /** A ball that trickles in off the goalie or the post was never under the goalie's control. */

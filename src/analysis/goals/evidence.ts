@@ -9,6 +9,7 @@ import type { GoalTrajectory, TrajectoryKind } from './trajectory'
 // Each piece of evidence adds its weight to the log-odds of a goal.
 const TRAJECTORY_WEIGHTS: Record<TrajectoryKind, number> = {
     seenInGoal: 4,
+    reboundedFromGoal: 3,
     crossedLine: 2.5,
     vanishedAtGoal: 1,
     reboundedFromLine: 0.5,
@@ -17,6 +18,7 @@ const TRAJECTORY_WEIGHTS: Record<TrajectoryKind, number> = {
     vanishedInFlight: -1.5,
     vanishedOnAttackRod: -2,
     vanishedElsewhere: -2.5,
+    vanishedFarFromGoal: -3,
 }
 const RESTART_WEIGHTS = {
     /** The conceding team serves from its midfield rod, or the ball is rolled in at the center. */
@@ -27,6 +29,8 @@ const RESTART_WEIGHTS = {
     /** The video ends too soon to tell. */
     unknown: 0,
     elsewhere: -1,
+    /** Something is seen again sooner than a ball can be served: a hand or another object. */
+    tooSoon: -1.5,
     /** The ball was only hidden. */
     none: -3.5,
 }
@@ -49,6 +53,9 @@ function classifyRestart(stoppage: Stoppage, team: Side): keyof typeof RESTART_W
     const { startMs, endMs, reappearance, rodsStillMs } = stoppage
     if (!reappearance) {
         return endMs - startMs >= MIN_ABSENCE_MS ? 'lastBall' : 'unknown'
+    }
+    if (endMs - startMs < MIN_ABSENCE_MS) {
+        return 'tooSoon'
     }
     const { positionMm, isContinuous, isEstimated } = reappearance
     const offsetMm = computeGoalDistanceMm(positionMm.x, team) - TABLE_LENGTH_MM / 2

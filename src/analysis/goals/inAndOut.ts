@@ -4,8 +4,9 @@ import {
     computeGoalDistanceMm,
     computeMissMm,
     getGoalLineMm,
+    isInsideGoal,
 } from '../geometry/goalMouth'
-import type { BallPath } from '../path/ballPath'
+import { getPositionMm, type BallPath } from '../path/ballPath'
 import { estimateRebound } from '../path/rebound'
 import type { IndexRange } from '../track'
 import {
@@ -52,8 +53,10 @@ export function findInAndOuts(path: BallPath, range: IndexRange, team: Side): Go
         ) {
             return []
         }
+        const estimatedKind =
+            distanceMm <= GOAL_LINE_MARGIN_MM ? 'reboundedFromLine' : 'reboundedNearLine'
         return {
-            kind: distanceMm <= GOAL_LINE_MARGIN_MM ? 'reboundedFromLine' : 'reboundedNearLine',
+            kind: isInsideGoal(getPositionMm(path, index)) ? 'reboundedFromGoal' : estimatedKind,
             type: 'inOut',
             team,
             tMs: rebound.tMs,

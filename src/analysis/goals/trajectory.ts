@@ -12,6 +12,7 @@ export const MIN_FAST_SPEED_MPS = 2
 /** What the ball did before a stoppage, from the strongest evidence for a goal to the weakest. */
 export type TrajectoryKind =
     | 'seenInGoal'
+    | 'reboundedFromGoal'
     | 'crossedLine'
     | 'vanishedAtGoal'
     | 'reboundedFromLine'
@@ -20,6 +21,7 @@ export type TrajectoryKind =
     | 'vanishedInFlight'
     | 'vanishedOnAttackRod'
     | 'vanishedElsewhere'
+    | 'vanishedFarFromGoal'
 
 export interface GoalTrajectory {
     kind: TrajectoryKind

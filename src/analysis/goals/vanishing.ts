@@ -26,6 +26,8 @@ const ON_LINE_DISTANCE_MM = 10
 /** A projected crossing is off by up to this share of the distance still to fly. */
 const PROJECTION_ERROR_RATIO = 0.3
 const MIN_APPROACH_SPEED_MPS = 0.1
+/** A tracker that sees a flight rarely misses more of its frames in a row. */
+const MAX_MISSED_SAMPLE_COUNT = 3
 const MIN_LONG_STEP_MM = 18
 const VELOCITY_DISTANCE_MM = 25
 const VELOCITY_WINDOW_MS = 100
@@ -103,9 +105,14 @@ function classifyApproach(path: BallPath, approach: Approach, team: Side): Traje
         return 'crossedLine'
     }
     if (nextDistanceMm <= GOAL_AREA_DEPTH_MM) {
-        return isApproaching ? 'vanishedAtGoal' : 'restedAtGoal'
+        const isBehindGoalie = distanceMm <= GOAL_LINE_MARGIN_MM
+        return isApproaching || isBehindGoalie ? 'vanishedAtGoal' : 'restedAtGoal'
     }
-    return speedMps >= MIN_FAST_SPEED_MPS ? 'vanishedInFlight' : null
+    if (speedMps < MIN_FAST_SPEED_MPS) {
+        return null
+    }
+    const missedSampleCount = (distanceMm - GOAL_AREA_DEPTH_MM) / (speedMps * path.sampleIntervalMs)
+    return missedSampleCount <= MAX_MISSED_SAMPLE_COUNT ? 'vanishedInFlight' : 'vanishedFarFromGoal'
 }
 
 function isBlocked(path: BallPath, range: IndexRange, team: Side): boolean {

@@ -1,5 +1,6 @@
 import { TABLE_LENGTH_MM, type Point } from '@/types'
 import { getRodX, getZoneIndex } from '../geometry/zones'
+import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '../speeds'
 import type { Track } from '../track'
 import {
     computeElapsedMs,
@@ -13,8 +14,6 @@ import { measureLocalVelocity } from './motion'
 
 /** Nobody fetches and serves a ball faster than this, so a shorter gap is always a hidden ball. */
 export const MIN_ABSENCE_MS = 1000
-/** A ball this fast was struck: it is neither carried nor served. */
-export const MIN_STRUCK_SPEED_MPS = 1.2
 
 /** A shorter gap is at most one missed frame at 30 fps, which a straight line fills well enough. */
 const MIN_GAP_MS = 75
@@ -100,8 +99,17 @@ function extrapolateEdge(edge: GapEdge, xMm: number): Sample {
 function isHeldInGap(before: GapEdge, after: GapEdge): boolean {
     const isNear = Math.abs(after.xMm - before.xMm) <= MAX_CATCH_DISTANCE_MM
     const isAhead = (after.xMm - before.xMm) * before.velocityMps.x > 0
-    const isStruck = Math.abs(after.velocityMps.x) >= MIN_STRUCK_SPEED_MPS
+    const isStruck = Math.abs(after.velocityMps.x) >= MIN_STRIKE_SPEED_MPS
     return isNear && (isStruck || (isAhead && !isResting(before) && isResting(after)))
+}
+
+/** Whether the ball left a rod, and is next seen still arriving back at it. */
+function isJustReturned(before: GapEdge, after: GapEdge): boolean {
+    const direction = getSign(before.velocityMps.x)
+    return (
+        (after.xMm - before.xMm) * direction < 0 &&
+        after.velocityMps.x * direction >= MAX_DRIBBLING_SPEED_MPS / 2
+    )
 }
 
 /** Returns the samples at which a ball hidden between two edges came to rest and left again. */
@@ -113,8 +121,10 @@ function estimateRestSamples(before: GapEdge, after: GapEdge): Sample[] {
     if (isRolling || (isResting(before) && isResting(after))) {
         return []
     }
-    const restingEdge = [before, after].find(isResting)
-    const xMm = restingEdge?.xMm ?? findCatchXMm(before)
+    const restingEdge = (isJustReturned(before, after) ? [before] : [before, after]).find(isResting)
+    // The first rod catches a pass, but a shot may get past several.
+    const isShot = Math.abs(before.velocityMps.x) >= MIN_SHOT_SPEED_MPS
+    const xMm = restingEdge?.xMm ?? findCatchXMm(isShot ? after : before)
     const arrival = extrapolateEdge(before, xMm)
     const release = extrapolateEdge(after, xMm)
     const isPlausible = restingEdge

@@ -8,6 +8,8 @@ import type { ZoneVisit } from './zoneVisits'
 
 /** Less than this gain in forward speed is position noise. */
 const MIN_SPEED_GAIN_MPS = 0.5
+/** Only a sample after which the step grows by this much is worth measuring. */
+const MIN_STEP_GAIN_MM = 4
 /** A deflection does not speed the ball up by this factor. */
 const MIN_SPEED_RATIO = 1.6
 const INCOMING_DISTANCE_MM = 60
@@ -40,6 +42,11 @@ export function findFirstTimeStrike(
         index <= lastIndex;
         index++
     ) {
+        const stepGainMm =
+            (path.xMm[index + 1] - 2 * path.xMm[index] + path.xMm[index - 1]) * direction
+        if (stepGainMm < MIN_STEP_GAIN_MM) {
+            continue
+        }
         const outgoingScan = { fromIndex: index, toIndex: flight.lastIndex }
         const incomingScan = { fromIndex: index, toIndex: flight.firstIndex }
         const outgoingMps = measureFlightVelocity(path, outgoingScan).x * direction

@@ -4,13 +4,11 @@ import { getRodAt } from '../geometry/zones'
 import { getPositionMm, getSign, type BallPath } from '../path/ballPath'
 import { findStallIndex, measureFlightVelocity, type FlightVelocity } from '../path/motion'
 import { estimateRebound } from '../path/rebound'
+import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '../speeds'
 import type { IndexRange } from '../track'
 
-/** Below this speed along the table the ball only rolls away. */
-const MIN_STRIKE_SPEED_MPS = 1
-/** The same limit for a flight so short that its measured speed is a lower bound. */
+/** Replaces `MIN_STRIKE_SPEED_MPS` for a flight so short that its measured speed is a lower bound. */
 const MIN_INEXACT_STRIKE_SPEED_MPS = 0.6
-export const MIN_SHOT_SPEED_MPS = 4.8
 /** How far outside a post a fast ball is still aimed at the goal. */
 const MAX_SHOT_MISS_MM = 120
 
