@@ -10,12 +10,7 @@ import {
     GOAL_OF_A,
     GOAL_OF_B,
 } from '../test/statistics/profile/buildPlayerSets'
-import {
-    choosePeriod,
-    getOpponentRows,
-    openPlayersTab,
-    openProfile,
-} from './support/players'
+import { choosePeriod, getOpponentRows, openPlayersTab, openProfile } from './support/players'
 import { chooseMenuItem } from './support/review'
 import { expect, test } from './support/test'
 
@@ -25,7 +20,10 @@ const players = ['Ana', 'Ben', 'Cy', 'Di'].map(name =>
 
 /** Ana scores `goalCount` goals from twice as many balls. */
 function buildResult(goalCount: number, concededCount: number, opponentId = 'ben'): SetRecord {
-    const steps = [...buildAttacks(goalCount, 2 * goalCount), ...repeatSteps(concededCount, GOAL_OF_B)]
+    const steps = [
+        ...buildAttacks(goalCount, 2 * goalCount),
+        ...repeatSteps(concededCount, GOAL_OF_B),
+    ]
     return buildSingles(steps, opponentId)
 }
 
@@ -133,8 +131,14 @@ test('the trend shows the chosen statistic of the tapped date', async ({ app, pa
     await expect(page.getByText('0 of 1 · 10 Jan 2020')).toBeVisible()
 })
 
-test("a switch entered in Edit set moves statistics to the partner's profile", async ({ app, page }) => {
-    await app.loadLibrary({ players, records: [buildDoubles([...buildAttacks(1, 2), ...buildAttacks(4, 5)])] })
+test("a switch entered in Edit set moves statistics to the partner's profile", async ({
+    app,
+    page,
+}) => {
+    await app.loadLibrary({
+        players,
+        records: [buildDoubles([...buildAttacks(1, 2), ...buildAttacks(4, 5)])],
+    })
     await openPlayersTab(app)
     await openProfile(page, 'Ana')
     await expect(getConversion(page)).toContainText('5 of 7')

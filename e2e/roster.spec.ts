@@ -56,7 +56,7 @@ test('a duplicate name gets a warning and can be saved', async ({ app, page }) =
 test('a failed write keeps the typed name', async ({ app, page }) => {
     await openPlayersTab(app)
     await page.getByRole('button', { name: 'Add a player' }).click()
-    await app.updateDevice({ failingWrites: true })
+    await app.updateDevice({ failingWrites: 'database' })
 
     await submitName(page, 'Ana')
 

@@ -74,6 +74,14 @@ function testBelow(rate: Rate, referenceRatio: number): Evidence | null {
     return evidence && { ...evidence, rate }
 }
 
+/** By how many standard errors `rate` exceeds `comparedRate`. Both need a total above zero. */
+export function getLeadStrength(rate: Rate, comparedRate: Rate): number {
+    const gap = rate.count / rate.total - comparedRate.count / comparedRate.total
+    const pooledRatio = (rate.count + comparedRate.count) / (rate.total + comparedRate.total)
+    const variance = pooledRatio * (1 - pooledRatio) * (1 / rate.total + 1 / comparedRate.total)
+    return gap === 0 ? 0 : gap / Math.sqrt(variance)
+}
+
 function testAhead(rate: Rate, comparedRate: Rate): Evidence | null {
     const gap = rate.count / rate.total - comparedRate.count / comparedRate.total
     if (
@@ -82,9 +90,7 @@ function testAhead(rate: Rate, comparedRate: Rate): Evidence | null {
     ) {
         return null
     }
-    const pooledRatio = (rate.count + comparedRate.count) / (rate.total + comparedRate.total)
-    const variance = pooledRatio * (1 - pooledRatio) * (1 / rate.total + 1 / comparedRate.total)
-    return { rate, comparedRate, strength: gap / Math.sqrt(variance) }
+    return { rate, comparedRate, strength: getLeadStrength(rate, comparedRate) }
 }
 
 function isSupported(evidence: Evidence | null): evidence is Evidence {
@@ -98,11 +104,6 @@ export function isSmallSample({ total }: Pick<Rate, 'total'>): boolean {
 /** Whether `rate` exceeds `referenceRatio` by enough to support a finding. */
 export function isClearlyAbove(rate: Rate, referenceRatio: number): boolean {
     return isSupported(testAbove(rate, referenceRatio))
-}
-
-/** Whether `rate` exceeds `comparedRate` by enough to support a finding. */
-export function isClearlyAhead(rate: Rate, comparedRate: Rate): boolean {
-    return isSupported(testAhead(rate, comparedRate))
 }
 
 /** Tests `getRate` against the opponent, and against the reference when neither team is ahead. */

@@ -1,6 +1,5 @@
 import { api } from './api'
 import { runUseCase } from './runUseCase'
-import { countPlayerSets } from '@/services/data/players/countPlayerSets'
 import { createPlayer } from '@/services/data/players/createPlayer'
 import { deletePlayer } from '@/services/data/players/deletePlayer'
 import { listPlayers } from '@/services/data/players/listPlayers'
@@ -12,10 +11,6 @@ export const rosterApi = api.injectEndpoints({
         listPlayers: build.query<Player[], void>({
             queryFn: runUseCase(listPlayers),
             providesTags: ['Player'],
-        }),
-        countPlayerSets: build.query<number, string>({
-            queryFn: runUseCase(countPlayerSets),
-            providesTags: ['Set'],
         }),
         createPlayer: build.mutation<Player, Pick<Player, 'name'>>({
             queryFn: runUseCase(createPlayer),
@@ -34,7 +29,6 @@ export const rosterApi = api.injectEndpoints({
 
 export const {
     useListPlayersQuery,
-    useCountPlayerSetsQuery,
     useCreatePlayerMutation,
     useRenamePlayerMutation,
     useDeletePlayerMutation,

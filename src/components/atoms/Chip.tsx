@@ -38,7 +38,7 @@ export function Chip({
             style={[styles.target, style]}
         >
             <View style={[styles.chip, isSelected && styles.selected]}>
-                {icon && <Icon name={icon} size={20} tone={tone} />}
+                {icon && <Icon name={icon} size={18} tone={tone} />}
                 {label !== '' && (
                     <AppText style={styles.label} variant="bodyStrong" tone={tone} align="center">
                         {label}

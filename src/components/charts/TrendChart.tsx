@@ -18,6 +18,8 @@ const AXIS_WIDTH = 36
 const PLOT_INSET = 8
 /** A narrower axis would magnify chance. */
 const MIN_AXIS_RATIO = 0.4
+/** Further from the center, the middle date would run into the first or last. */
+const MAX_MIDDLE_LABEL_OFFSET_PERCENT = 10
 
 export interface TrendChartProps {
     description: string
@@ -49,6 +51,10 @@ export function TrendChart(props: TrendChartProps): JSX.Element {
         ...pairs(measuredPoints, (left, right) => toPercent((left.startAt + right.startAt) / 2)),
         100,
     ]
+
+    const middlePoint = points.find(
+        ({ startAt }) => Math.abs(toPercent(startAt) - 50) <= MAX_MIDDLE_LABEL_OFFSET_PERCENT,
+    )
 
     function renderChart(width: number): JSX.Element {
         const xScale = scaleLinear([firstAt, lastAt], [AXIS_WIDTH + PLOT_INSET, width - PLOT_INSET])
@@ -100,6 +106,11 @@ export function TrendChart(props: TrendChartProps): JSX.Element {
                         <ChartText x={AXIS_WIDTH} y={BASELINE_Y + 16} anchor="start">
                             {formatDate(firstAt)}
                         </ChartText>
+                        {middlePoint && (
+                            <ChartText x={getX(middlePoint)} y={BASELINE_Y + 16}>
+                                {formatDate(middlePoint.startAt)}
+                            </ChartText>
+                        )}
                         <ChartText x={width} y={BASELINE_Y + 16} anchor="end">
                             {formatDate(lastAt)}
                         </ChartText>

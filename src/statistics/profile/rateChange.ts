@@ -1,5 +1,8 @@
-import { isClearlyAhead, isSmallSample } from '../findings'
+import { getLeadStrength, isSmallSample } from '../findings'
 import type { Rate } from '../summaries/rates'
+
+/** In standard errors. Chance exceeds it, in either direction, about one time in ten. */
+const MIN_CHANGE_STRENGTH = 1.64
 
 export interface RateChange {
     /** The difference of the two rounded percentages, so that it matches the figures shown. */
@@ -16,6 +19,7 @@ function getPercentage({ count, total }: Rate): number {
 export function compareRates(rate: Rate, baseline: Rate): RateChange | null {
     if (isSmallSample(rate) || isSmallSample(baseline)) return null
     const points = getPercentage(rate) - getPercentage(baseline)
-    if (isClearlyAhead(rate, baseline)) return { points, direction: 'up' }
-    return { points, direction: isClearlyAhead(baseline, rate) ? 'down' : 'unclear' }
+    const strength = getLeadStrength(rate, baseline)
+    if (Math.abs(strength) < MIN_CHANGE_STRENGTH) return { points, direction: 'unclear' }
+    return { points, direction: strength > 0 ? 'up' : 'down' }
 }

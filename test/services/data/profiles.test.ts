@@ -52,7 +52,11 @@ it("gives each player of the roster their profile's results", async () => {
     for (const { id, results } of await listRoster(app)) {
         const { sets, totals } = await loadProfile(id)
         const { goals, ...expected } = totals
-        expect(results).toEqual({ ...expected, playerId: id, lastPlayedAt: sets.at(-1)?.recordedAt })
+        expect(results).toEqual({
+            ...expected,
+            playerId: id,
+            lastPlayedAt: sets.at(-1)?.recordedAt,
+        })
     }
 })
 

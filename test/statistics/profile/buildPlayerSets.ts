@@ -31,7 +31,11 @@ export function buildDoubles(steps: Step[], set: Partial<GameSet> = {}): SetReco
 }
 
 /** Each leg is singles, and ends at a multiple of two goals. */
-export function buildRelay(steps: Step[], playerIdsOfA: string[], playerIdsOfB: string[]): SetRecord {
+export function buildRelay(
+    steps: Step[],
+    playerIdsOfA: string[],
+    playerIdsOfB: string[],
+): SetRecord {
     const createLeg = (id: string): LineupSegment => ({
         startMs: null,
         attackPlayerId: id,

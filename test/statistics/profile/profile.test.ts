@@ -137,7 +137,9 @@ describe('filterSets', () => {
         const firstDayAt = new Date(2027, 0, 5).getTime()
         const sets = buildPlayerSets(
             'ana',
-            ...[firstDayAt - 1, firstDayAt].map(recordedAt => buildSingles([], 'ben', { recordedAt })),
+            ...[firstDayAt - 1, firstDayAt].map(recordedAt =>
+                buildSingles([], 'ben', { recordedAt }),
+            ),
         )
 
         const nowMs = new Date(2027, 0, 11, 20).getTime()

@@ -15,9 +15,13 @@ it.each([
     [160, 'up'],
     [80, 'down'],
 ])('calls %i of 400 against 120 of 400 "%s"', (count, direction) => {
-    expect(compareRates({ count, total: 400 }, { count: 120, total: 400 })?.direction).toBe(direction)
+    expect(compareRates({ count, total: 400 }, { count: 120, total: 400 })?.direction).toBe(
+        direction,
+    )
 })
 
 it('calls two rates of zero unclear', () => {
-    expect(compareRates({ count: 0, total: 10 }, { count: 0, total: 10 })?.direction).toBe('unclear')
+    expect(compareRates({ count: 0, total: 10 }, { count: 0, total: 10 })?.direction).toBe(
+        'unclear',
+    )
 })

@@ -1,6 +1,12 @@
 import { buildTrend, type PlayerSet } from '@/statistics/profile'
 import type { Step } from '../buildRecord'
-import { buildAttacks, buildPlayerSets, buildSingles, GOAL_OF_A, GOAL_OF_B } from './buildPlayerSets'
+import {
+    buildAttacks,
+    buildPlayerSets,
+    buildSingles,
+    GOAL_OF_A,
+    GOAL_OF_B,
+} from './buildPlayerSets'
 
 const getDayStart = (dayIndex: number): number => new Date(2026, 0, 1 + dayIndex).getTime()
 
@@ -37,7 +43,10 @@ it.each([
     [17, 7, 'month'],
     [37, 31, 'year'],
 ])('groups %i sets that are %i days apart by %s', (setCount, dayGap, unit) => {
-    const entries = Array.from({ length: setCount }, (_, index): [number, Step[]] => [index * dayGap, []])
+    const entries = Array.from({ length: setCount }, (_, index): [number, Step[]] => [
+        index * dayGap,
+        [],
+    ])
 
     expect(buildTrend(buildDatedSets(...entries), 'setsWon').unit).toBe(unit)
 })

@@ -51,6 +51,7 @@ export function PlayerSetRow(props: PlayerSetRowProps): JSX.Element {
             </View>
             <View style={styles.text}>
                 <AppText variant="bodyStrong" numberOfLines={2}>
+                    <AppText tone="muted">vs </AppText>
                     {opponents}
                 </AppText>
                 <AppText variant="caption" tone="muted" numberOfLines={1}>

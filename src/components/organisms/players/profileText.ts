@@ -9,6 +9,7 @@ import type {
 import type { Palette } from '@/theme'
 import type { SetFormat } from '@/types'
 import { formatCount, formatInteger, formatPercent, formatScore } from '@/utils/formatNumber'
+import { formatRate } from '../report/reportText'
 
 export const FORMAT_FILTER_LABELS: Record<SetFormat, string> = {
     '1v1': 'Singles',
@@ -40,6 +41,11 @@ export function hasSmallSampleMark(rate: Rate): boolean {
 /** "33%", or "33%*" for a small sample. */
 export function formatMarkedPercent(rate: Rate): string {
     return `${formatPercent(rate.count, rate.total)}${hasSmallSampleMark(rate) ? '*' : ''}`
+}
+
+/** "33% · 3 of 9". */
+export function describeRate(rate: Rate): string {
+    return `${formatPercent(rate.count, rate.total)} · ${formatRate(rate)}`
 }
 
 /** "+14", "−3", "±0". */

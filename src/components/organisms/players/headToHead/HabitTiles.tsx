@@ -1,8 +1,10 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
+import { Row } from '@/components/atoms/Row'
+import { Bar } from '@/components/charts/Bar'
 import type { Habit } from '@/statistics/profile'
-import { applyOpacity, createStyleHook, RADIUS, SPACING } from '@/theme'
+import { applyOpacity, createStyleHook, RADIUS, SPACING, useTheme } from '@/theme'
 import { formatCount, formatInteger } from '@/utils/formatNumber'
 import { formatMarkedPercent } from '../profileText'
 import type { HabitText } from './scoutingText'
@@ -12,12 +14,13 @@ export interface HabitTilesProps<Option extends string> {
     text: HabitText<Option>
 }
 
-/** One tile an option, filled from the bottom to its share of the attempts. */
+/** One tile for each option, with its share of the attempts. */
 export function HabitTiles<Option extends string>({
     habit,
     text,
 }: HabitTilesProps<Option>): JSX.Element | null {
     const styles = useStyles()
+    const { colors } = useTheme()
     if (habit.total === 0) return null
     return (
         <View style={styles.tiles}>
@@ -29,24 +32,22 @@ export function HabitTiles<Option extends string>({
                         accessible
                         style={[styles.tile, isFavorite && styles.favorite]}
                     >
-                        <View
-                            style={[
-                                styles.fill,
-                                isFavorite && styles.favoriteFill,
-                                { height: `${(100 * rate.total) / habit.total}%` },
-                            ]}
-                        />
-                        <View style={styles.content}>
-                            <AppText variant="captionStrong">{text.options[name].label}</AppText>
-                            <AppText variant="figure" tone={isFavorite ? 'accent' : 'text'}>
-                                {formatMarkedPercent({ count: rate.total, total: habit.total })}
-                            </AppText>
-                            <AppText variant="caption" align="center">
-                                {formatCount(rate.total, ...text.units)}
-                                {'\n'}
-                                {formatInteger(rate.count)} {text.successLabel}
-                            </AppText>
-                        </View>
+                        <AppText variant="captionStrong">{text.options[name].label}</AppText>
+                        <AppText variant="figure" tone={isFavorite ? 'accent' : 'text'}>
+                            {formatMarkedPercent({ count: rate.total, total: habit.total })}
+                        </AppText>
+                        <Row style={styles.bar}>
+                            <Bar
+                                fraction={rate.total / habit.total}
+                                color={isFavorite ? colors.accent : colors.neutral}
+                                height={6}
+                            />
+                        </Row>
+                        <AppText variant="caption" tone="muted" align="center">
+                            {formatCount(rate.total, ...text.units)}
+                            {'\n'}
+                            {formatInteger(rate.count)} {text.successLabel}
+                        </AppText>
                     </View>
                 )
             })}
@@ -59,20 +60,16 @@ const useStyles = createStyleHook(({ colors }) =>
         tiles: { flexDirection: 'row', gap: SPACING.sm, marginVertical: SPACING.xs },
         tile: {
             flex: 1,
-            overflow: 'hidden',
+            alignItems: 'center',
+            padding: SPACING.sm,
             borderWidth: 1,
             borderColor: colors.outline,
             borderRadius: RADIUS.control,
         },
-        favorite: { borderColor: colors.accent },
-        fill: {
-            position: 'absolute',
-            left: 0,
-            right: 0,
-            bottom: 0,
-            backgroundColor: applyOpacity(colors.neutral, 0.22),
+        favorite: {
+            borderColor: colors.accent,
+            backgroundColor: applyOpacity(colors.accent, 0.08),
         },
-        favoriteFill: { backgroundColor: applyOpacity(colors.accent, 0.16) },
-        content: { alignItems: 'center', padding: SPACING.sm },
+        bar: { alignSelf: 'stretch', marginBottom: SPACING.xs },
     }),
 )

@@ -1,4 +1,5 @@
-import { useMemo, type JSX } from 'react'
+import { useMemo, useState, type JSX } from 'react'
+import { AppText } from '@/components/atoms/AppText'
 import { Divider } from '@/components/atoms/Divider'
 import { ChipGroup } from '@/components/molecules/ChipGroup'
 import type { Counts } from '@/statistics'
@@ -16,22 +17,31 @@ const SCOPE_OPTIONS = [
 
 export interface ScoutingCardProps {
     opponent: ReportSubject
-    counts: Counts
-    /** Whether `counts` covers the opponent's sets against everyone. */
-    isOverall: boolean
-    onScopeChange: (isOverall: boolean) => void
+    /** The opponent's counts against everyone. */
+    overallCounts: Counts
 }
 
-export function ScoutingCard(props: ScoutingCardProps): JSX.Element {
-    const { opponent, counts, isOverall, onScopeChange } = props
+export function ScoutingCard({ opponent, overallCounts }: ScoutingCardProps): JSX.Element {
+    const [isOverall, setIsOverall] = useState(true)
+    const counts = isOverall ? overallCounts : opponent.counts
     const { shots, passes, shotTempo, passTempo } = useMemo(() => buildScouting(counts), [counts])
+    const title = `Scouting ${opponent.label}`
+    if (!overallCounts.attack) {
+        return (
+            <ReportCard title={title} subject={opponent}>
+                <AppText tone="muted">
+                    Shots, passes and tempo show here after a tracked set in attack.
+                </AppText>
+            </ReportCard>
+        )
+    }
     return (
-        <ReportCard title={`Scouting ${opponent.label}`} subject={opponent}>
+        <ReportCard title={title} subject={opponent}>
             <ChipGroup
                 label="Sets to scout"
                 options={SCOPE_OPTIONS}
                 value={isOverall}
-                onChange={onScopeChange}
+                onChange={setIsOverall}
                 isSegmented
             />
             <ScoutingNote icon="bullseye-arrow" statement={describeHabit(shots, SHOT_TEXT)} />

@@ -1,11 +1,9 @@
-import { Fragment, type JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import type { JSX } from 'react'
 import { AppText } from '@/components/atoms/AppText'
-import { Divider } from '@/components/atoms/Divider'
 import type { LevelComparison } from '@/statistics/profile'
-import { SPACING } from '@/theme'
+import { useTheme } from '@/theme'
 import { ReportCard } from '../../report/cards/ReportCard'
-import type { ReportSubject } from '../../report/reportSubject'
+import { getSubjectColor, type ReportSubject } from '../../report/reportSubject'
 import { LevelRow } from './LevelRow'
 
 export interface UsualLevelCardProps {
@@ -15,31 +13,18 @@ export interface UsualLevelCardProps {
 
 /** A player's rates in this pairing beside their rates against everyone else. */
 export function UsualLevelCard({ subject, levels }: UsualLevelCardProps): JSX.Element {
+    const color = getSubjectColor(useTheme(), subject)
     const comparable = levels.filter(({ rate, usualRate }) => rate.total > 0 && usualRate.total > 0)
     return (
-        <ReportCard
-            title={subject.label}
-            subject={subject}
-            accessory="Against their usual level"
-            style={styles.card}
-        >
-            <View>
-                {comparable.map(level => (
-                    <Fragment key={level.name}>
-                        <Divider />
-                        <LevelRow level={level} />
-                    </Fragment>
-                ))}
-            </View>
+        <ReportCard title={subject.label} subject={subject} accessory="Compared with usual">
+            {comparable.map(level => (
+                <LevelRow key={level.name} level={level} color={color} />
+            ))}
             <AppText variant="caption" tone="muted">
                 {comparable.length > 0
-                    ? 'Usual is against everyone else. A gray difference may be chance.'
-                    : 'No tracked sets on the same rods against anyone else to compare with yet.'}
+                    ? 'The mark is the level against everyone else. A gray difference may be chance.'
+                    : 'Nothing to compare with yet. It takes tracked sets on the same rods against someone else.'}
             </AppText>
         </ReportCard>
     )
 }
-
-const styles = StyleSheet.create({
-    card: { paddingBottom: SPACING.md },
-})

@@ -36,7 +36,7 @@ export const SHOT_TEXT: HabitText<GoalPart> = {
         near: {
             label: 'Near',
             title: 'Shoots at their near corner',
-            advice: 'Cover the corner on their side of the table first.',
+            advice: 'Cover the corner on their side first.',
         },
         middle: {
             label: 'Middle',
@@ -46,7 +46,7 @@ export const SHOT_TEXT: HabitText<GoalPart> = {
         far: {
             label: 'Far',
             title: 'Shoots at their far corner',
-            advice: 'Cover the corner on your side of the table first.',
+            advice: 'Cover the corner on your side first.',
         },
     },
 }

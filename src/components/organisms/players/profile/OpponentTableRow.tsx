@@ -78,6 +78,6 @@ export function OpponentTableRow({ name, row, onPress }: OpponentTableRowProps):
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
-    name: { flex: 1 },
+    name: { flex: 1, paddingRight: SPACING.xs },
     chevron: { left: SPACING.sm },
 })

@@ -1,4 +1,4 @@
-import { useMemo, type JSX } from 'react'
+import { useMemo, useState, type JSX } from 'react'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
@@ -12,13 +12,11 @@ import { OpponentTableRow } from './OpponentTableRow'
 
 export interface OpponentsCardProps {
     rows: readonly OpponentRow[]
-    order: OpponentOrder
-    onOrderChange: (order: OpponentOrder) => void
     onSelect: (opponentId: string) => void
 }
 
-export function OpponentsCard(props: OpponentsCardProps): JSX.Element {
-    const { rows, order, onOrderChange, onSelect } = props
+export function OpponentsCard({ rows, onSelect }: OpponentsCardProps): JSX.Element {
+    const [order, setOrder] = useState<OpponentOrder>({ column: 'sets', isDescending: true })
     const { getPlayerName } = usePlayerNames()
     const sortedRows = useMemo(
         () => sortOpponentRows(rows, order, getPlayerName),
@@ -26,7 +24,7 @@ export function OpponentsCard(props: OpponentsCardProps): JSX.Element {
     )
     return (
         <ReportCard title="Against opponents" style={styles.card}>
-            <OpponentsHeader order={order} onChange={onOrderChange} />
+            <OpponentsHeader order={order} onChange={setOrder} />
             <PagedRows
                 items={sortedRows}
                 noun="opponents"
@@ -39,6 +37,11 @@ export function OpponentsCard(props: OpponentsCardProps): JSX.Element {
                     />
                 )}
             />
+            {rows.length === 0 && (
+                <AppText tone="muted" style={styles.note}>
+                    These sets ended before the player’s leg.
+                </AppText>
+            )}
             {rows.some(({ conversion }) => hasSmallSampleMark(conversion)) && (
                 <AppText variant="caption" tone="muted" style={styles.note}>
                     {SMALL_SAMPLE_NOTE}

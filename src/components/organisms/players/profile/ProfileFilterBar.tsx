@@ -19,7 +19,7 @@ export interface ProfileFilterBarProps {
 
 export function ProfileFilterBar({ filter, onChange }: ProfileFilterBarProps): JSX.Element {
     return (
-        <Row>
+        <Row gap="xs">
             <ScrollView horizontal showsHorizontalScrollIndicator={false}>
                 <ChipGroup
                     label="Format"

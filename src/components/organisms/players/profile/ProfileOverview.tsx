@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMemo, useState, type JSX } from 'react'
-import type { OpponentOrder, Profile, ProfileFilter, TrendStatistic } from '@/statistics/profile'
+import { useMemo, type JSX } from 'react'
+import { Panes } from '@/components/molecules/Panes'
+import type { Profile, ProfileFilter } from '@/statistics/profile'
 import { HeadlineCard } from '../../report/cards/HeadlineCard'
 import { RemarksCard } from '../../report/cards/RemarksCard'
 import { ReportCard } from '../../report/cards/ReportCard'
+import { RodMapCard } from '../../report/cards/RodMapCard'
 import { GOAL_SOURCE_FIGURES } from '../../report/figures/attackFigures'
 import { FigureList } from '../../report/figures/FigureList'
 import { listKeyRemarks } from '../../report/remarks'
 import { hasRodStatistics, type ReportSubject } from '../../report/reportSubject'
-import { SubjectRodMap } from '../../report/SubjectRodMap'
-import { CardColumns, type PaneCard } from '../CardColumns'
 import { PlayerSetsCard } from '../PlayerSetsCard'
+import { ResultsOnlyNotice } from '../ResultsOnlyNotice'
 import { OpponentsCard } from './OpponentsCard'
-import { getDefaultStatistic, TrendCard } from './TrendCard'
+import { TrendCard } from './TrendCard'
+
+/** Enough for both tempo warnings, which come first. More would push the trend off the screen. */
+const MAX_REMARK_COUNT = 2
 
 export interface ProfileOverviewProps {
     playerId: string
@@ -21,85 +25,52 @@ export interface ProfileOverviewProps {
     subjects: readonly [ReportSubject]
 }
 
-/** Holds its cards' choices, because folding the phone remounts the cards. */
 export function ProfileOverview(props: ProfileOverviewProps): JSX.Element {
     const { playerId, profile, filter, subjects } = props
     const navigation = useNavigation()
-    const [statistic, setStatistic] = useState<TrendStatistic | null>(null)
-    const [order, setOrder] = useState<OpponentOrder>({ column: 'sets', isDescending: true })
-    const remarks = useMemo(() => listKeyRemarks(subjects, subjects), [subjects])
-    const warnings = remarks.filter(({ isWarning }) => isWarning)
-    const findings = remarks.filter(({ isWarning }) => !isWarning)
+    const remarks = useMemo(
+        () => listKeyRemarks(subjects, subjects).slice(0, MAX_REMARK_COUNT),
+        [subjects],
+    )
     const isTracked = hasRodStatistics(subjects)
-
-    const cards: PaneCard[] = [
-        {
-            key: 'headline',
-            pane: 'left',
-            content: isTracked && <HeadlineCard subjects={subjects} />,
-        },
-        {
-            key: 'warnings',
-            pane: 'left',
-            content: warnings.length > 0 && <RemarksCard remarks={warnings} />,
-        },
-        {
-            key: 'trend',
-            pane: 'left',
-            content: (
-                <TrendCard
-                    sets={profile.sets}
-                    statistic={statistic ?? getDefaultStatistic(profile.counts)}
-                    onStatisticChange={setStatistic}
-                />
-            ),
-        },
-        {
-            key: 'opponents',
-            pane: 'right',
-            content: profile.opponents.length > 0 && (
-                <OpponentsCard
-                    rows={profile.opponents}
-                    order={order}
-                    onOrderChange={setOrder}
-                    onSelect={opponentId =>
-                        navigation.navigate('HeadToHead', { playerId, opponentId, filter })
+    return (
+        <>
+            <Panes
+                first={
+                    <>
+                        {isTracked ? <HeadlineCard subjects={subjects} /> : <ResultsOnlyNotice />}
+                        {isTracked && <RemarksCard remarks={remarks} />}
+                    </>
+                }
+                second={<TrendCard profile={profile} />}
+            />
+            <Panes
+                first={
+                    <OpponentsCard
+                        rows={profile.opponents}
+                        onSelect={opponentId =>
+                            navigation.navigate('HeadToHead', { playerId, opponentId, filter })
+                        }
+                    />
+                }
+                second={
+                    <PlayerSetsCard title="Recent sets" playerId={playerId} sets={profile.sets} />
+                }
+            />
+            {isTracked && (
+                <Panes
+                    first={<RodMapCard subjects={subjects} allSubjects={subjects} />}
+                    second={
+                        <ReportCard title="Where the goals came from">
+                            <FigureList
+                                figures={GOAL_SOURCE_FIGURES}
+                                subjects={subjects}
+                                emptyText="No goals."
+                            />
+                        </ReportCard>
                     }
                 />
-            ),
-        },
-        {
-            key: 'findings',
-            pane: 'left',
-            content: findings.length > 0 && <RemarksCard remarks={findings} />,
-        },
-        {
-            key: 'rods',
-            pane: 'left',
-            content: isTracked && (
-                <ReportCard title="Rod by rod" accessory="Balls played">
-                    <SubjectRodMap allSubjects={subjects} />
-                </ReportCard>
-            ),
-        },
-        {
-            key: 'sets',
-            pane: 'right',
-            content: <PlayerSetsCard title="Recent sets" playerId={playerId} sets={profile.sets} />,
-        },
-        {
-            key: 'goals',
-            pane: 'right',
-            content: isTracked && (
-                <ReportCard title="Where the goals came from">
-                    <FigureList
-                        figures={GOAL_SOURCE_FIGURES}
-                        subjects={subjects}
-                        emptyText="No goals."
-                    />
-                </ReportCard>
-            ),
-        },
-    ]
-    return <CardColumns cards={cards} />
+            )}
+        </>
+    )
 }

@@ -11,9 +11,7 @@ import {
     type TrendStatistic,
 } from '@/statistics/profile'
 import { TOUCH_TARGET } from '@/theme'
-import { formatPercent } from '@/utils/formatNumber'
-import { formatRate } from '../../report/reportText'
-import { STATISTIC_LABELS } from '../profileText'
+import { describeRate, STATISTIC_LABELS } from '../profileText'
 import { OptionSheet } from './OptionSheet'
 
 export interface StatisticButtonProps {
@@ -24,9 +22,7 @@ export interface StatisticButtonProps {
 
 function describeStatistic(sets: readonly PlayerSet[], statistic: TrendStatistic): string {
     const rate = getStatisticRate(sets, statistic)
-    return rate.total === 0
-        ? 'No balls yet'
-        : `${formatPercent(rate.count, rate.total)} · ${formatRate(rate)}`
+    return rate.total === 0 ? 'No balls yet' : describeRate(rate)
 }
 
 /** The title of the trend chart, which opens the choice of statistic. */

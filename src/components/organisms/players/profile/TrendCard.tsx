@@ -6,7 +6,13 @@ import { Card } from '@/components/atoms/Card'
 import { Row } from '@/components/atoms/Row'
 import { TrendChart } from '@/components/charts/TrendChart'
 import type { Counts } from '@/statistics'
-import { buildTrend, type PlayerSet, type TrendStatistic } from '@/statistics/profile'
+import {
+    buildTrend,
+    ROD_RATE_NAMES,
+    ROD_RATES,
+    type Profile,
+    type TrendStatistic,
+} from '@/statistics/profile'
 import { SPACING } from '@/theme'
 import { formatPercent } from '@/utils/formatNumber'
 import { formatRate } from '../../report/reportText'
@@ -21,18 +27,17 @@ import {
 } from './trendText'
 
 export interface TrendCardProps {
-    sets: readonly PlayerSet[]
-    statistic: TrendStatistic
-    onStatisticChange: (statistic: TrendStatistic) => void
+    profile: Profile
 }
 
-/** The first statistic of a role that the player has held. */
-export function getDefaultStatistic(counts: Counts): TrendStatistic {
-    if (counts.attack) return 'conversion'
-    return counts.defense ? 'shotsStopped' : 'setsWon'
+/** The first statistic that has balls to count. */
+function getDefaultStatistic(counts: Counts): TrendStatistic {
+    return ROD_RATE_NAMES.find(name => ROD_RATES[name](counts).total > 0) ?? 'setsWon'
 }
 
-export function TrendCard({ sets, statistic, onStatisticChange }: TrendCardProps): JSX.Element {
+export function TrendCard({ profile: { sets, counts } }: TrendCardProps): JSX.Element {
+    const [chosenStatistic, setChosenStatistic] = useState<TrendStatistic | null>(null)
+    const statistic = chosenStatistic ?? getDefaultStatistic(counts)
     const trend = useMemo(() => buildTrend(sets, statistic), [sets, statistic])
     const [selectedAt, setSelectedAt] = useState<number | null>(null)
     const measuredPoints = trend.points.filter(({ rate }) => rate.total > 0)
@@ -43,7 +48,7 @@ export function TrendCard({ sets, statistic, onStatisticChange }: TrendCardProps
     return (
         <Card style={styles.card}>
             <Row isSpread style={styles.wrapping}>
-                <StatisticButton sets={sets} statistic={statistic} onChange={onStatisticChange} />
+                <StatisticButton sets={sets} statistic={statistic} onChange={setChosenStatistic} />
                 {trend.change && changeText && (
                     <Badge label={changeText} tone={CHANGE_TONES[trend.change.direction]} />
                 )}
@@ -84,7 +89,7 @@ export function TrendCard({ sets, statistic, onStatisticChange }: TrendCardProps
 }
 
 const styles = StyleSheet.create({
-    card: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+    card: { flexGrow: 1, gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
     wrapping: { flexWrap: 'wrap', rowGap: 0 },
     readout: { alignItems: 'baseline' },
 })

@@ -51,8 +51,8 @@ export function DeletePlayerDialog(props: DeletePlayerDialogProps): JSX.Element 
                 {sets?.slice(0, MAX_NAMED_SET_COUNT).map(({ id, teams, recordedAt, ...set }) => (
                     <ListRow
                         key={id}
-                        title={SIDES.map(side => getTeamName(teams[side])).join(' vs ')}
-                        subtitle={`${formatDate(recordedAt)}, ${formatTimeOfDay(recordedAt)} · ${
+                        subtitle={SIDES.map(side => getTeamName(teams[side])).join(' vs ')}
+                        title={`${formatDate(recordedAt)}, ${formatTimeOfDay(recordedAt)} · ${
                             set.status === 'done'
                                 ? formatScore(set.score.A, set.score.B)
                                 : 'Not finished'

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/atoms/Touchable'
 import { useLayout } from '@/hooks/useLayout'
 import type { RosterEntry } from '@/services/data/profiles/listRoster'
 import { SPACING } from '@/theme'
-import { formatCount, formatScore } from '@/utils/formatNumber'
+import { formatCount } from '@/utils/formatNumber'
 import { formatShortDate } from '@/utils/formatTime'
 import { describeResults } from '../profileText'
 import { ShareBar } from '../ShareBar'
@@ -46,7 +46,14 @@ export function RosterCard({ entry }: RosterCardProps): JSX.Element {
                 {results && (
                     <View style={styles.results}>
                         <AppText variant="figureSmall" align="center">
-                            {formatScore(results.won, results.lost)}
+                            {results.won}
+                            <AppText variant="caption" tone="muted">
+                                {'\u200aW '}
+                            </AppText>
+                            {results.lost}
+                            <AppText variant="caption" tone="muted">
+                                {'\u200aL'}
+                            </AppText>
                         </AppText>
                         <ShareBar
                             height={4}
@@ -76,5 +83,5 @@ const styles = StyleSheet.create({
         paddingRight: 0,
     },
     text: { flex: 1 },
-    results: { minWidth: 52, gap: SPACING.xs },
+    results: { minWidth: 68, gap: SPACING.xs },
 })

@@ -3,7 +3,10 @@ import type { ReportCardProps } from '../reportSubject'
 import { SubjectRodMap } from '../SubjectRodMap'
 import { ReportCard } from './ReportCard'
 
-export function RodMapCard({ subjects, allSubjects }: ReportCardProps): JSX.Element {
+export function RodMapCard({
+    subjects,
+    allSubjects,
+}: Pick<ReportCardProps, 'subjects' | 'allSubjects'>): JSX.Element {
     return (
         <ReportCard title="Rod by rod" accessory="Balls played">
             <SubjectRodMap subjects={subjects} allSubjects={allSubjects} />
