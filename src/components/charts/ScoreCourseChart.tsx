@@ -14,6 +14,8 @@ const BASELINE_Y = 130
 const AXIS_WIDTH = 24
 /** Keeps both lines visible while the score is level. */
 const LINE_OFFSETS: BySide<number> = { A: -1.5, B: 1.5 }
+/** A single goal does not climb the whole chart. */
+const MIN_SCORE_RANGE = 3
 /** More dots than this run into each other. */
 const MAX_DOTTED_GOAL_COUNT = 24
 
@@ -37,7 +39,7 @@ export function ScoreCourseChart({
 }: ScoreCourseChartProps): JSX.Element {
     const { colors } = useTheme()
     const courses = SIDES.map(side => ({ side, scored: goals.filter(({ team }) => team === side) }))
-    const maxScore = Math.max(1, ...courses.map(({ scored }) => scored.length))
+    const maxScore = Math.max(MIN_SCORE_RANGE, ...courses.map(({ scored }) => scored.length))
     const getY = scaleLinear([0, maxScore], [BASELINE_Y, TOP_Y])
     const durationMs = range.endMs - range.startMs
 

@@ -1,4 +1,4 @@
-import type { Quartiles, TempoScope, TempoSummary } from '@/statistics'
+import { READABLE_IQR_MS, type Quartiles, type TempoScope, type TempoSummary } from '@/statistics'
 import { formatCount } from '@/utils/formatNumber'
 import { formatSeconds, type Statement } from './reportText'
 
@@ -39,12 +39,19 @@ export function formatSampleCount(scope: TempoScope, sampleCount: number): strin
     return formatCount(sampleCount, ...TEMPO_SCOPE_TEXTS[scope].units)
 }
 
+/** The bounds of the middle half, with a second decimal where one would not tell them apart. */
+export function formatQuartiles({ lowerMs, upperMs, iqrMs }: Quartiles): [string, string] {
+    const format = (durationMs: number): string =>
+        iqrMs < READABLE_IQR_MS ? `${(durationMs / 1000).toFixed(2)} s` : formatSeconds(durationMs)
+    return [format(lowerMs), format(upperMs)]
+}
+
 export function describeMiddleHalf(
     scope: TempoScope,
     sampleCount: number,
-    { lowerMs, upperMs }: Quartiles,
+    quartiles: Quartiles,
 ): string {
-    return `Half of ${formatSampleCount(scope, sampleCount)} came after ${formatSeconds(lowerMs)} to ${formatSeconds(upperMs)}.`
+    return `Half of ${formatSampleCount(scope, sampleCount)} came after ${formatQuartiles(quartiles).join(' to ')}.`
 }
 
 export function describeReadableTempo(scope: TempoScope, tempo: TempoSummary): Statement {

@@ -8,8 +8,12 @@ import { createStyleHook, SPACING, useTheme } from '@/theme'
 import { FigureTiles } from '../figures/FigureTiles'
 import { createTempoTiles, createWaitTiles } from '../figures/tempoFigures'
 import { getSubjectColor, type ReportCardProps } from '../reportSubject'
-import { formatSeconds } from '../reportText'
-import { describeMiddleHalf, formatSampleCount, TEMPO_SCOPE_TEXTS } from '../tempoText'
+import {
+    describeMiddleHalf,
+    formatQuartiles,
+    formatSampleCount,
+    TEMPO_SCOPE_TEXTS,
+} from '../tempoText'
 import { ReportCard } from './ReportCard'
 import { TempoStateNotice } from './TempoStateNotice'
 
@@ -32,7 +36,7 @@ export function TempoCard({
             accessory={formatSampleCount(scope, samplesMs.length)}
             style={tempo.state === 'readable' && styles.readable}
         >
-            <FigureTiles tiles={createTempoTiles(subject.counts, scope, quartiles)} />
+            <FigureTiles tiles={createTempoTiles(subject.counts, scope, tempo)} />
             {quartiles && (
                 <>
                     <TempoHistogram
@@ -43,8 +47,7 @@ export function TempoCard({
                         color={getSubjectColor(theme, subject)}
                     />
                     <AppText aria-hidden variant="caption" tone="muted">
-                        Shaded: the middle half, {formatSeconds(quartiles.lowerMs)} to{' '}
-                        {formatSeconds(quartiles.upperMs)}
+                        Shaded: the middle half, {formatQuartiles(quartiles).join(' to ')}
                     </AppText>
                 </>
             )}

@@ -6,16 +6,18 @@ import {
     type Counts,
     type Quartiles,
     type TempoScope,
+    type TempoSummary,
     type WaitLength,
 } from '@/statistics'
 import { formatSeconds } from '../reportText'
+import { formatQuartiles } from '../tempoText'
 import { createRateValue, type FigureLabel } from './figure'
 import type { FigureTile } from './FigureTiles'
 
 export function createTempoTiles(
     counts: Counts,
     scope: TempoScope,
-    quartiles: Quartiles | null,
+    { quartiles, samplesMs }: TempoSummary,
 ): FigureTile[] {
     const tiles = [
         {
@@ -27,7 +29,7 @@ export function createTempoTiles(
         {
             label: 'Spread',
             explanation: `How far apart the middle half of the waits lie: the shaded part of the chart. Under ${formatSeconds(READABLE_IQR_MS)}, an opponent can time the ball.`,
-            value: { text: formatSeconds(quartiles?.iqrMs) },
+            value: { text: formatSeconds(samplesMs.length > 1 ? quartiles?.iqrMs : null) },
         },
     ]
     if (scope === 'attackShots') {
@@ -47,8 +49,7 @@ export function createWaitTiles(
     quartiles: Quartiles,
 ): FigureTile[] {
     const success = scope === 'attackShots' ? 'Shots that went in' : 'Passes that arrived'
-    const lower = formatSeconds(quartiles.lowerMs)
-    const upper = formatSeconds(quartiles.upperMs)
+    const [lower, upper] = formatQuartiles(quartiles)
     const labels: Record<WaitLength, FigureLabel> = {
         quick: { label: 'Quick', explanation: `${success}, of those played in under ${lower}.` },
         usual: {
