@@ -140,6 +140,19 @@ test('ten goals take ten taps, without scrolling', async ({ app, page }) => {
     await expect(getButton(page, 'Finish review')).toBeEnabled()
 })
 
+test('an edited goal far down the list is in view after saving', async ({ app, page }) => {
+    await openSampleSet(app, 'review', {
+        loopCount: 5,
+        editGoals: goals =>
+            goals.map((goal, index) => (index < 8 ? { ...goal, state: 'confirmed' } : goal)),
+    })
+
+    await getButton(page, 'Edit goal').click()
+    await getButton(page, 'Save goal').click()
+
+    await expect(getButton(page, 'Confirm goal at 03:35')).toBeInViewport({ ratio: 1 })
+})
+
 test('a double tap on Confirm decides one goal', async ({ app, page }) => {
     await openSampleSet(app, 'review', { loopCount: 2 })
 

@@ -50,7 +50,7 @@ test('the video goes with its last set, as each warning says', async ({ app, pag
 
     await confirmAllGoals(page)
     await getButton(page, 'Finish review').click()
-    await expect(page.getByText('The video stays for its 1 other set')).toBeVisible()
+    await expect(page.getByText('The video stays until its last set is done')).toBeVisible()
     await getButton(page, 'Finish').click()
     await getButton(page, 'Review next set').click()
     expect(await app.listVideoFiles()).toHaveLength(1)

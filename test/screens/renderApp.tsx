@@ -1,14 +1,16 @@
-import { render, screen, userEvent } from '@testing-library/react-native'
+import { act, render, screen, userEvent } from '@testing-library/react-native'
 import { App } from '@/App'
+import { INPUT_LOCK_MS } from '@/hooks/review/useInputLock'
 import type { TestApp } from '../services/data/testApp'
 
 type ButtonName = string | RegExp
 
 afterEach(() => jest.useRealTimers())
 
-/** Waits for the button, and for it to be enabled, then presses it. */
+/** Waits for the button to be enabled, presses it, and lets any input lock expire. */
 export async function pressButton(name: ButtonName): Promise<void> {
     await userEvent.press(await screen.findByRole('button', { name, disabled: false }))
+    await act(() => jest.advanceTimersByTimeAsync(INPUT_LOCK_MS))
 }
 
 export async function pressRadio(name: ButtonName): Promise<void> {

@@ -42,13 +42,19 @@ function createManualGoal(tMs: number): Omit<Goal, 'team'> {
 
 /** What the user can do to goals. The selection moves only after a write has succeeded. */
 export function useGoalActions(record: SetRecord, selection: ReviewSelection): GoalActions {
-    const { playback } = selection
+    const { playback, inputLock } = selection
     const { canUndo, changeGoal, undoChange } = useGoalHistory(record)
     const [draft, setDraft] = useState<GoalDraft | null>(null)
 
     function openEditor(goal: GoalDraft): void {
         playback.pauseAt(goal.tMs)
+        inputLock.lock()
         setDraft(goal)
+    }
+
+    function closeEditor(): void {
+        inputLock.lock()
+        setDraft(null)
     }
 
     const decision = useAction(async (goal: Goal) => {
@@ -57,10 +63,13 @@ export function useGoalActions(record: SetRecord, selection: ReviewSelection): G
     const saving = useAction(async () => {
         if (!draft?.team) return
         await changeGoal(draft.id, { ...draft, team: draft.team })
-        setDraft(null)
+        closeEditor()
         selection.highlightItem(draft.id)
     })
-    const removal = useAction((goal: Goal) => changeGoal(goal.id, null))
+    const removal = useAction(async (goal: Goal) => {
+        await changeGoal(goal.id, null)
+        inputLock.lock()
+    })
     const undoing = useAction(async () => {
         const restoredGoal = await undoChange()
         if (restoredGoal) selection.playGoal(restoredGoal)
@@ -71,7 +80,7 @@ export function useGoalActions(record: SetRecord, selection: ReviewSelection): G
         startAdding: () =>
             openEditor({ ...createManualGoal(playback.clock.getTimeMs()), team: null }),
         startEditing: openEditor,
-        closeEditor: () => setDraft(null),
+        closeEditor,
         changeDraft: changes => setDraft(previous => previous && { ...previous, ...changes }),
         saveDraft: saving.run,
         decideGoal: (goal, state) => decision.run({ ...goal, state }),

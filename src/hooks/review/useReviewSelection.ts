@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { usePlayback, type Playback } from '@/hooks/playback/usePlayback'
 import {
     findNextPendingGoal,
@@ -8,18 +8,15 @@ import {
 } from '@/statistics/review'
 import type { Goal, SetRecord } from '@/types'
 import { listOpenRestarts } from './reviewItems'
-
-/** Covers a double tap, whose second tap would land on the row that has moved under the finger. */
-const INPUT_LOCK_MS = 400
+import { useInputLock, type InputLock } from './useInputLock'
 
 export interface ReviewSelection {
     playback: Playback
     /** The key of the highlighted list item. */
     selectedKey: string | null
-    /** The suggestions and restarts that the user has waved off. */
+    /** The suggestions and restarts that the user has dismissed. */
     dismissedKeys: readonly string[]
-    /** The list has just moved on, and takes no touches. */
-    isAdvancing: boolean
+    inputLock: InputLock
     highlightItem: (key: string) => void
     playGoal: (goal: Goal) => void
     playRestart: (restart: UnexplainedRestart) => void
@@ -35,13 +32,7 @@ export function useReviewSelection(record: SetRecord, fps: number): ReviewSelect
     const playback = usePlayback(set, fps, firstGoal ? getGoalClip(firstGoal.tMs, set) : null)
     const [selectedKey, setSelectedKey] = useState(firstGoal?.id ?? null)
     const [dismissedKeys, setDismissedKeys] = useState<string[]>([])
-    const [isAdvancing, setIsAdvancing] = useState(false)
-
-    useEffect(() => {
-        if (!isAdvancing) return
-        const timeoutId = setTimeout(() => setIsAdvancing(false), INPUT_LOCK_MS)
-        return () => clearTimeout(timeoutId)
-    }, [isAdvancing])
+    const inputLock = useInputLock()
 
     function playGoal(goal: Goal): void {
         setSelectedKey(goal.id)
@@ -57,20 +48,20 @@ export function useReviewSelection(record: SetRecord, fps: number): ReviewSelect
         playback,
         selectedKey,
         dismissedKeys,
-        isAdvancing,
+        inputLock,
         highlightItem: setSelectedKey,
         playGoal,
         playRestart,
         advanceFrom(decidedGoal, goals) {
             const nextGoal = findNextPendingGoal(goals, decidedGoal)
             const [restart] = listOpenRestarts({ possessions, goals }, dismissedKeys)
-            setIsAdvancing(true)
+            inputLock.lock()
             if (nextGoal) playGoal(nextGoal)
             else if (restart) playRestart(restart)
             else setSelectedKey(decidedGoal.id)
         },
         dismissItem(key) {
-            setIsAdvancing(true)
+            inputLock.lock()
             setDismissedKeys(keys => [...keys, key])
         },
     }

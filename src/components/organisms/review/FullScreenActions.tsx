@@ -23,7 +23,7 @@ export function FullScreenActions({ review }: FullScreenActionsProps): JSX.Eleme
         ({ id, state }) => id === selection.selectedKey && state === 'pending',
     )
     return (
-        <Row isSpread style={selection.isAdvancing && styles.untouchable}>
+        <Row isSpread>
             {goal ? (
                 <>
                     <View accessible style={styles.summary}>
@@ -58,5 +58,4 @@ export function FullScreenActions({ review }: FullScreenActionsProps): JSX.Eleme
 
 const styles = StyleSheet.create({
     summary: { flex: 1 },
-    untouchable: { pointerEvents: 'none' },
 })

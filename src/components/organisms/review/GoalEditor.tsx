@@ -52,7 +52,7 @@ export function GoalEditor({ draft, review }: GoalEditorProps): JSX.Element {
                 <TimeStepper tMs={draft.tMs} bounds={detail.set} onChange={stepTime} />
                 {nearbyGoal && (
                     <AppText role="alert" variant="captionStrong" tone="warning" align="center">
-                        {`There is already a goal at ${formatVideoTime(nearbyGoal.tMs)}. Is this another one?`}
+                        {`There is already a goal at ${formatVideoTime(nearbyGoal.tMs)}.`}
                     </AppText>
                 )}
                 <VideoTimeButton

@@ -29,7 +29,7 @@ export interface GoalReviewProps {
 export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.Element {
     const review = useReview(detail, video)
     const { pendingCount, goalActions, split } = review
-    const { playback } = review.selection
+    const { playback, inputLock } = review.selection
     const { draft } = goalActions
     const { isNarrow, isLandscape, isUnfolded } = useLayout()
     const aspectRatio = video.widthPx / video.heightPx
@@ -42,7 +42,7 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
         isFullScreen || draft !== null,
         draft ? goalActions.closeEditor : fullScreen.close,
     )
-    const hasShortLabels = isNarrow || (isLandscape && !isUnfolded)
+    const hasShortLabels = isNarrow || isLandscape || isUnfolded
 
     function askToFinish(): void {
         playback.pause()
@@ -97,6 +97,7 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
             <ReviewLayout
                 aspectRatio={aspectRatio}
                 isFullScreen={isFullScreen}
+                isLocked={inputLock.isLocked}
                 header={<ReviewHeader review={review} />}
                 video={<ReviewVideo setId={detail.set.id} video={video} playback={playback} />}
                 controls={

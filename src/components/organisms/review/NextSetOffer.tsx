@@ -21,7 +21,7 @@ export function NextSetOffer({ detail, nextSetId }: NextSetOfferProps): JSX.Elem
             <EmptyState
                 illustration={<FinalScore set={set} />}
                 title={setNumber === null ? 'This set is done' : `Set ${setNumber} is done`}
-                message="The video holds another set. It is deleted once that is reviewed too."
+                message="The video holds another set, and stays until that is reviewed too."
             >
                 <Button
                     label="Review next set"

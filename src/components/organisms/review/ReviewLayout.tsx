@@ -1,12 +1,15 @@
 import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
+import { Row } from '@/components/atoms/Row'
 import { BottomBar } from '@/components/molecules/BottomBar'
 import { useLayout, type Layout } from '@/hooks/useLayout'
 import { createStyleHook, DARK_THEME, HINGE_GUTTER, SPACING, ThemeContext } from '@/theme'
 import { VideoBackdrop } from '../video/VideoBackdrop'
 
 /** The most that the video takes of the window's height, so that the list keeps some rows. */
-const MAX_VIDEO_SHARE = { upright: 0.3, unfolded: 0.52 }
+const MAX_VIDEO_SHARE = 0.3
+/** Unfolded, the video takes all but this height: the system bars, the header and the panes. */
+const UNFOLDED_RESERVED_HEIGHT = 320
 
 /** What is shown beside or under the video. */
 export interface PanelParts {
@@ -20,6 +23,8 @@ export interface PanelParts {
 export interface ReviewLayoutProps extends PanelParts {
     aspectRatio: number
     isFullScreen: boolean
+    /** The controls take no touches. */
+    isLocked: boolean
     header: ReactNode
     video: ReactNode
     controls: ReactNode
@@ -27,13 +32,13 @@ export interface ReviewLayoutProps extends PanelParts {
 }
 
 function getVideoSize({ width, height, isUnfolded }: Layout, aspectRatio: number): ViewStyle {
-    const maxShare = isUnfolded ? MAX_VIDEO_SHARE.unfolded : MAX_VIDEO_SHARE.upright
-    return { height: Math.min(width / aspectRatio, height * maxShare) }
+    const maxHeight = isUnfolded ? height - UNFOLDED_RESERVED_HEIGHT : height * MAX_VIDEO_SHARE
+    return { height: Math.min(width / aspectRatio, maxHeight) }
 }
 
 /**
- * Arranges the review for each window shape. `video` keeps its position in the tree in all of them,
- * so that its player survives a rotation or fold.
+ * Arranges the review for each window shape. `video` and `list` keep their positions in the tree,
+ * so that the player and the scroll position survive a rotation or fold.
  */
 export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
     const { aspectRatio, isFullScreen, header, video, controls, list } = props
@@ -41,35 +46,38 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
     const layout = useLayout()
     const isSideBySide = layout.isLandscape && !layout.isUnfolded
     const isVideoFlexible = isSideBySide || isFullScreen
-    const score = props.score && <View style={styles.score}>{props.score}</View>
+    const lockStyle = props.isLocked && styles.locked
 
-    function renderPanels(): JSX.Element {
-        if (layout.isUnfolded) {
-            return (
-                <View style={styles.panes}>
-                    <View style={styles.fill}>
-                        {controls}
-                        {score}
-                        <View style={styles.paneButtons}>
+    function renderPanel(): JSX.Element {
+        const { isUnfolded } = layout
+        return (
+            <View
+                style={[
+                    styles.fill,
+                    isUnfolded && styles.panes,
+                    isSideBySide && styles.listPane,
+                    lockStyle,
+                ]}
+            >
+                <View style={isUnfolded && styles.fill}>
+                    {!isSideBySide && controls}
+                    {props.score && <View style={styles.score}>{props.score}</View>}
+                    {isUnfolded && (
+                        <Row gap="md" style={styles.paneButtons}>
+                            <View style={styles.fill}>{props.secondaryButton}</View>
+                            <View style={styles.fill}>{props.primaryButton}</View>
+                        </Row>
+                    )}
+                </View>
+                <View style={[styles.fill, isUnfolded && styles.listPane]}>{list}</View>
+                {!isUnfolded && (
+                    <View style={styles.bar}>
+                        <BottomBar>
                             {props.secondaryButton}
                             {props.primaryButton}
-                        </View>
+                        </BottomBar>
                     </View>
-                    <View style={[styles.fill, styles.listPane]}>{list}</View>
-                </View>
-            )
-        }
-        return (
-            <View style={[styles.fill, isSideBySide && styles.listPane]}>
-                {!isSideBySide && controls}
-                {score}
-                {list}
-                <View style={styles.bar}>
-                    <BottomBar>
-                        {props.secondaryButton}
-                        {props.primaryButton}
-                    </BottomBar>
-                </View>
+                )}
             </View>
         )
     }
@@ -78,7 +86,7 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
         const isWide = isSideBySide || layout.isUnfolded
         return (
             <ThemeContext value={DARK_THEME}>
-                <View style={isWide && styles.wideFullScreenBar}>
+                <View style={[isWide && styles.wideFullScreenBar, lockStyle]}>
                     <View style={isWide && styles.fill}>{controls}</View>
                     <View style={[styles.fullScreenActions, isWide && styles.fill]}>
                         {props.fullScreenActions}
@@ -98,7 +106,7 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
                 </View>
                 {isSideBySide && !isFullScreen && controls}
             </View>
-            {isFullScreen ? renderFullScreenBar() : renderPanels()}
+            {isFullScreen ? renderFullScreenBar() : renderPanel()}
         </View>
     )
 }
@@ -106,14 +114,14 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
 const useStyles = createStyleHook(({ colors }) =>
     StyleSheet.create({
         fill: { flex: 1 },
+        locked: { pointerEvents: 'none' },
         columns: { flexDirection: 'row' },
         videoColumn: { flex: 1.1 },
         // With the margins of both panes, the gap makes up the hinge's gutter.
-        panes: { flex: 1, flexDirection: 'row', gap: HINGE_GUTTER - 2 * SPACING.lg },
+        panes: { flexDirection: 'row', gap: HINGE_GUTTER - 2 * SPACING.lg },
         listPane: { paddingTop: SPACING.sm },
         paneButtons: {
             marginTop: 'auto',
-            gap: SPACING.sm,
             paddingHorizontal: SPACING.lg,
             paddingBottom: SPACING.sm,
         },

@@ -11,7 +11,7 @@ import { ReviewListItem } from './ReviewListItem'
 
 /** In dp at the normal font size. A narrower row has no room for two labeled buttons. */
 const MIN_LABELED_WIDTH = 350
-/** From 0 (top) to 1. It keeps the goal before the selected one in view. */
+/** From 0 (top) to 1. It keeps the selected goal's neighbors in view. */
 const SELECTED_VIEW_POSITION = 0.5
 
 export interface ReviewListProps {
@@ -47,15 +47,12 @@ export function ReviewList({ review }: ReviewListProps): JSX.Element {
                 icon="playlist-plus"
                 tone="link"
                 title={statistics.isTracked ? 'No goals found' : 'No goals yet'}
-                message="Play the video, and tap Add goal whenever a team scores."
+                message="Go to the moment of each goal and tap Add goal."
             />
         </View>
     )
     return (
-        <View
-            onLayout={handleLayout}
-            style={[styles.list, selection.isAdvancing && styles.untouchable]}
-        >
+        <View onLayout={handleLayout} style={styles.list}>
             <FlashList
                 ref={listRef}
                 testID="review-list"
@@ -77,6 +74,5 @@ export function ReviewList({ review }: ReviewListProps): JSX.Element {
 
 const styles = StyleSheet.create({
     list: { flex: 1 },
-    untouchable: { pointerEvents: 'none' },
     item: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 })

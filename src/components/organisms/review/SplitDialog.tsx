@@ -1,14 +1,14 @@
 import partition from 'lodash/partition'
 import { useState, type JSX } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Button } from '@/components/atoms/Button'
-import { Divider } from '@/components/atoms/Divider'
 import { Row } from '@/components/atoms/Row'
 import { ChipGroup } from '@/components/molecules/ChipGroup'
 import { Dialog } from '@/components/molecules/Dialog'
 import type { Split } from '@/hooks/review/useSplit'
 import { countScore } from '@/statistics'
+import { createStyleHook, RADIUS, SPACING } from '@/theme'
 import type { SetRecord } from '@/types'
 import { formatVideoTime } from '@/utils/formatTime'
 import { TeamScore } from './TeamScore'
@@ -30,17 +30,18 @@ export function SplitDialog({
     atMs,
     split,
 }: SplitDialogProps): JSX.Element {
+    const styles = useStyles()
     // No default: a wrong answer would credit the second set to the wrong players.
     const [hasChangedSides, setHasChangedSides] = useState<boolean | null>(null)
     const [goalsBefore, goalsAfter] = partition(goals, goal => goal.tMs < atMs)
     const parts = [
-        { name: 'First set', startMs: set.startMs, endMs: atMs, goals: goalsBefore },
-        { name: 'Second set', startMs: atMs, endMs: set.endMs, goals: goalsAfter },
+        { startMs: set.startMs, endMs: atMs, goals: goalsBefore },
+        { startMs: atMs, endMs: set.endMs, goals: goalsAfter },
     ]
     return (
         <Dialog
             title={`Split at ${formatVideoTime(atMs)}?`}
-            message="Both parts become sets of one match. They cannot be joined again."
+            message="This makes two sets of one match, for good."
             onDismiss={split.cancel}
             actions={
                 <>
@@ -53,21 +54,19 @@ export function SplitDialog({
                 </>
             }
         >
-            {parts.map(part => (
-                <Row key={part.name} accessible isSpread>
-                    <View>
-                        <AppText variant="bodyStrong">{part.name}</AppText>
+            <Row>
+                {parts.map(part => (
+                    <View key={part.startMs} accessible style={styles.part}>
+                        <TeamScore
+                            teams={set.teams}
+                            score={countScore(part.goals, { includePending: true })}
+                        />
                         <AppText variant="caption" tone="muted">
                             {`${formatVideoTime(part.startMs)}–${formatVideoTime(part.endMs)}`}
                         </AppText>
                     </View>
-                    <TeamScore
-                        teams={set.teams}
-                        score={countScore(part.goals, { includePending: true })}
-                    />
-                </Row>
-            ))}
-            <Divider />
+                ))}
+            </Row>
             <View>
                 <AppText variant="bodyStrong">{SIDE_QUESTION}</AppText>
                 <ChipGroup
@@ -81,3 +80,15 @@ export function SplitDialog({
         </Dialog>
     )
 }
+
+const useStyles = createStyleHook(({ colors }) =>
+    StyleSheet.create({
+        part: {
+            flex: 1,
+            alignItems: 'center',
+            paddingVertical: SPACING.xs,
+            borderRadius: RADIUS.control,
+            backgroundColor: colors.background,
+        },
+    }),
+)

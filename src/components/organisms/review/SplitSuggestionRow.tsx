@@ -5,8 +5,8 @@ import { Row } from '@/components/atoms/Row'
 import { Notice } from '@/components/molecules/Notice'
 import type { SplitSuggestion } from '@/statistics/review'
 import { SPACING } from '@/theme'
-import { formatScore } from '@/utils/formatNumber'
 import { formatVideoTime } from '@/utils/formatTime'
+import { describeSplitSuggestion } from './reviewTexts'
 
 export interface SplitSuggestionRowProps {
     suggestion: SplitSuggestion
@@ -14,23 +14,21 @@ export interface SplitSuggestionRowProps {
     onDismiss: () => void
 }
 
-export function SplitSuggestionRow(props: SplitSuggestionRowProps): JSX.Element {
-    const { tMs, reason, score, pauseMs } = props.suggestion
-    const scoreText = formatScore(score.A, score.B)
+export function SplitSuggestionRow({
+    suggestion,
+    onSplit,
+    onDismiss,
+}: SplitSuggestionRowProps): JSX.Element {
     return (
         <Notice
             icon="content-cut"
             tone="link"
-            title={`A new set at ${formatVideoTime(tMs)}?`}
-            message={
-                reason === 'winningScore'
-                    ? `Play goes on after a winning score of ${scoreText}.`
-                    : `Play stops for ${Math.round(pauseMs / 1000)} seconds at ${scoreText}.`
-            }
+            title={`A new set at ${formatVideoTime(suggestion.tMs)}?`}
+            message={describeSplitSuggestion(suggestion)}
         >
             <Row gap="xl" style={styles.actions}>
-                <LinkButton label="Split here" onPress={props.onSplit} />
-                <LinkButton label="Same set" onPress={props.onDismiss} />
+                <LinkButton label="Split here" onPress={onSplit} />
+                <LinkButton label="Same set" onPress={onDismiss} />
             </Row>
         </Notice>
     )
