@@ -19,7 +19,7 @@ const PLOT_INSET = 8
 /** A narrower axis would magnify chance. */
 const MIN_AXIS_RATIO = 0.4
 /** Further from the center, the middle date would run into the first or last. */
-const MAX_MIDDLE_LABEL_OFFSET_PERCENT = 10
+const MAX_MIDDLE_LABEL_OFFSET_PERCENT = 12
 
 export interface TrendChartProps {
     description: string

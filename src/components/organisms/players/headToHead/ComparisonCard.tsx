@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import {
     ROD_RATE_NAMES,
@@ -12,8 +12,12 @@ import { useTheme } from '@/theme'
 import { ReportCard } from '../../report/cards/ReportCard'
 import { CONVERSION } from '../../report/figures/attackFigures'
 import { CLEARANCES_KEPT, SHOTS_STOPPED } from '../../report/figures/defenseFigures'
-import { createCountValue, createRateValue, type Figure } from '../../report/figures/figure'
-import { FigureList } from '../../report/figures/FigureList'
+import {
+    createCountValue,
+    createRateValue,
+    type FigureLabel,
+    type FigureValue,
+} from '../../report/figures/figure'
 import { FigureRow } from '../../report/figures/FigureRow'
 import { PASS_SUCCESS } from '../../report/figures/midfieldFigures'
 import { getSubjectColor, hasRodStatistics } from '../../report/reportSubject'
@@ -25,26 +29,17 @@ import {
     SMALL_SAMPLE_NOTE,
 } from '../profileText'
 
-const RATE_FIGURES: Record<RodRateName, Figure> = {
+const RATE_FIGURES: Record<RodRateName, FigureLabel> = {
     conversion: CONVERSION,
     passSuccess: PASS_SUCCESS,
     clearancesKept: CLEARANCES_KEPT,
     shotsStopped: SHOTS_STOPPED,
 }
-
-const MARKED_FIGURES = ROD_RATE_NAMES.map((name): Figure => ({
-    ...RATE_FIGURES[name],
-    getValue: counts => {
-        const rate = ROD_RATES[name](counts)
-        return { ...createRateValue(rate), text: formatMarkedPercent(rate) }
-    },
-}))
-
-const SETS_WON = {
+const SETS_WON: FigureLabel = {
     label: 'Sets won',
-    explanation: 'Finished sets in which the two faced each other, in any format.',
+    explanation: 'Finished sets in which the two faced each other, won alone or with a team.',
 }
-const GOALS = {
+const GOALS: FigureLabel = {
     label: 'Goals',
     explanation: 'The goals of each one’s team while both were at the table.',
 }
@@ -56,35 +51,49 @@ export interface ComparisonCardProps {
     filter: ProfileFilter
 }
 
+/** Each amount fills its bar by its share of the two. */
+function createShareValues(first: number, second: number): FigureValue[] {
+    return [first, second].map(amount => ({
+        ...createCountValue(amount),
+        scale: 'ratio',
+        magnitude: amount / Math.max(1, first + second),
+    }))
+}
+
 export function ComparisonCard({ teams, totals, filter }: ComparisonCardProps): JSX.Element {
     const theme = useTheme()
+    const rateRows = (hasRodStatistics(teams) ? ROD_RATE_NAMES : []).map(name => ({
+        figure: RATE_FIGURES[name],
+        rates: teams.map(({ counts }) => ROD_RATES[name](counts)),
+    }))
     const rows = [
-        { figure: SETS_WON, amounts: [totals.won, totals.lost] },
-        { figure: GOALS, amounts: [totals.goals.scored, totals.goals.conceded] },
+        { figure: SETS_WON, values: createShareValues(totals.won, totals.lost) },
+        { figure: GOALS, values: createShareValues(totals.goals.scored, totals.goals.conceded) },
+        ...rateRows.map(({ figure, rates }) => ({
+            figure,
+            values: rates.map(rate => ({
+                ...createRateValue(rate),
+                text: formatMarkedPercent(rate),
+            })),
+        })),
     ]
-    const hasMark = teams.some(({ counts }) =>
-        ROD_RATE_NAMES.some(name => hasSmallSampleMark(ROD_RATES[name](counts))),
-    )
     return (
         <ReportCard title="Side by side" accessory={describeFilter(filter)}>
-            <View>
-                {rows.map(({ figure, amounts }) => (
+            <View style={styles.rows}>
+                {rows.map(({ figure, values }) => (
                     <FigureRow
                         key={figure.label}
                         figure={figure}
                         entries={teams.map((team, index) => ({
                             subjectLabel: team.label,
-                            value: createCountValue(amounts[index]),
-                            fraction: amounts[index] / Math.max(1, amounts[0] + amounts[1]),
+                            value: values[index],
+                            fraction: values[index].magnitude,
                             color: getSubjectColor(theme, team),
                         }))}
                     />
                 ))}
-                {hasRodStatistics(teams) && (
-                    <FigureList figures={MARKED_FIGURES} subjects={teams} />
-                )}
             </View>
-            {hasMark && (
+            {rateRows.some(({ rates }) => rates.some(hasSmallSampleMark)) && (
                 <AppText variant="caption" tone="muted">
                     {SMALL_SAMPLE_NOTE}
                 </AppText>
@@ -92,3 +101,7 @@ export function ComparisonCard({ teams, totals, filter }: ComparisonCardProps): 
         </ReportCard>
     )
 }
+
+const styles = StyleSheet.create({
+    rows: { flexGrow: 1, justifyContent: 'space-between' },
+})

@@ -23,7 +23,7 @@ import {
     describePoint,
     describePointDate,
     describeTrend,
-    formatTrendDate,
+    formatAxisDate,
 } from './trendText'
 
 export interface TrendCardProps {
@@ -69,7 +69,7 @@ export function TrendCard({ profile: { sets, counts } }: TrendCardProps): JSX.El
                         description={describeTrend(STATISTIC_LABELS[statistic], trend)}
                         points={trend.points}
                         selectedPoint={selectedPoint}
-                        formatDate={startAt => formatTrendDate(startAt, trend.unit)}
+                        formatDate={startAt => formatAxisDate(startAt, trend.unit)}
                         describePoint={point => describePoint(point, trend.unit)}
                         onSelect={({ startAt }) => setSelectedAt(startAt)}
                     />
@@ -89,7 +89,13 @@ export function TrendCard({ profile: { sets, counts } }: TrendCardProps): JSX.El
 }
 
 const styles = StyleSheet.create({
-    card: { flexGrow: 1, gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+    card: {
+        flexGrow: 1,
+        justifyContent: 'space-between',
+        gap: SPACING.xs,
+        paddingTop: SPACING.xs,
+        paddingBottom: SPACING.md,
+    },
     wrapping: { flexWrap: 'wrap', rowGap: 0 },
     readout: { alignItems: 'baseline' },
 })

@@ -4,10 +4,23 @@ import { formatDate, formatShortDate } from '@/utils/formatTime'
 import { createRateValue, describeValue } from '../../report/figures/figure'
 import { formatPoints } from '../profileText'
 
-/** A date on the axis or in a sentence: "7 Jan", "Nov 2026". */
-export function formatTrendDate(startAt: number, unit: TrendUnit): string {
-    if (unit === 'year') return dayjs(startAt).format('YYYY')
-    return unit === 'month' ? dayjs(startAt).format('MMM YYYY') : formatShortDate(startAt)
+const AXIS_DATE_FORMATS: Record<TrendUnit, string> = {
+    day: 'D MMM',
+    week: 'D MMM',
+    month: 'MMM YYYY',
+    year: 'YYYY',
+}
+
+/** Short enough for three dates on a small phone's axis. */
+export function formatAxisDate(startAt: number, unit: TrendUnit): string {
+    return dayjs(startAt).format(AXIS_DATE_FORMATS[unit])
+}
+
+/** A date in a sentence: "7 Jan", "Nov 2026". */
+function formatTrendDate(startAt: number, unit: TrendUnit): string {
+    return unit === 'day' || unit === 'week'
+        ? formatShortDate(startAt)
+        : formatAxisDate(startAt, unit)
 }
 
 /** The time that one point covers: "Week of 3 Jan". */
