@@ -2,7 +2,7 @@ import type { TimeRange, TrackingCoverage } from '@/types'
 import { findBreaks } from './breaks'
 import { measureCoverage } from './coverage'
 import { findEvents, type TrackEvents } from './events'
-import { removeFalseSightings } from './falseSightings'
+import { cleanTrack } from './cleaning/cleanTrack'
 import type { Track } from './track'
 
 /** Raise it when the same track would give other events. Each set stores it. */
@@ -23,7 +23,7 @@ export interface TrackAnalysis extends TrackEvents {
 }
 
 export function analyzeTrack(rawTrack: Track, { createId }: AnalysisOptions): TrackAnalysis {
-    const track = removeFalseSightings(rawTrack)
+    const track = cleanTrack(rawTrack)
     const breaks = findBreaks(track)
     const coverage = measureCoverage(track, breaks)
     return {

@@ -3,7 +3,7 @@ import { TABLE_RODS, type TimeRange, type TrackingCoverage } from '@/types'
 import { findBreaks, trimToActivity } from './breaks'
 import { getZoneIndex, ZONE_COUNT } from './geometry/zones'
 import { MIN_ABSENCE_MS } from './path/hiddenBall'
-import { removeFalseSightings } from './falseSightings'
+import { cleanTrack } from './cleaning/cleanTrack'
 import type { Track } from './track'
 
 /** Frame counts by zone index. */
@@ -34,7 +34,7 @@ function addZoneCounts(counts: ZoneCounts, track: Track): void {
     }
 }
 
-/** `track` has no false sightings, and `breaks` are its breaks. */
+/** `track` is cleaned, and `breaks` are its breaks. */
 export function measureCoverage(track: Track, breaks: readonly TimeRange[]): TrackingCoverage {
     const counts = {
         seen: new Array<number>(ZONE_COUNT).fill(0),
@@ -66,6 +66,6 @@ export function measureCoverage(track: Track, breaks: readonly TimeRange[]): Tra
 
 /** Returns the share of the frames in play within `range` in which the ball was seen. */
 export function computeCoverage(track: Track, range: TimeRange): TrackingCoverage {
-    const rangeTrack = removeFalseSightings(track.slice(range))
+    const rangeTrack = cleanTrack(track.slice(range))
     return measureCoverage(rangeTrack, findBreaks(rangeTrack))
 }

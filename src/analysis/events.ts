@@ -4,6 +4,7 @@ import { findGoalCandidate, type GoalCandidate } from './goals/candidate'
 import { createBallPath, type BallPath } from './path/ballPath'
 import { completeHiddenBall } from './path/hiddenBall'
 import { createPossession } from './possessions/createPossession'
+import { findServeIndex } from './possessions/serve'
 import { findTouches } from './possessions/touches'
 import { findStoppages, isDeadBall, type Stoppage } from './stoppages'
 import type { IndexRange, Track } from './track'
@@ -61,7 +62,10 @@ export function findEvents(
     const possessions: Possession[] = []
     const goals: Goal[] = []
     for (const { goal, ...rally } of splitIntoRallies(path, findStoppages(track, path))) {
-        const allTouches = findTouches(path, rally)
+        const allTouches = findTouches(path, {
+            ...rally,
+            firstIndex: findServeIndex(track, path, rally),
+        })
         const { touches, scoringTouch } = goal
             ? attributeGoal(path, allTouches, goal)
             : { touches: allTouches, scoringTouch: null }

@@ -138,13 +138,13 @@ export class Track {
         return lowIndex
     }
 
-    /** Returns a copy that has no ball in `ranges`. */
-    removeBall(ranges: readonly TimeRange[]): Track {
+    /** Returns a copy whose frames in `ranges` have `confidence`. */
+    replaceConfidence(ranges: readonly TimeRange[], confidence: number): Track {
         const values = this.values.slice()
         for (const { startMs, endMs } of ranges) {
             const endIndex = this.findFrameIndex(endMs)
             for (let index = this.findFrameIndex(startMs); index < endIndex; index++) {
-                values[index * FIELD_COUNT + FIELD_OFFSETS.confidence] = 0
+                values[index * FIELD_COUNT + FIELD_OFFSETS.confidence] = confidence
             }
         }
         return new Track(values)

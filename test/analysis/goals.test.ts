@@ -167,6 +167,11 @@ describe('no goal is proposed', () => {
         expect(addServe(builder).analyze().goals).toEqual([])
     })
 
+    it('for a shot whose flight over the side wall is reported as estimates', () => {
+        const builder = buildAttack().playTo(950, 7, HIDDEN).moveTo(880, -60, 2.5, HIDDEN)
+        expect(addServe(builder).analyze().goals).toEqual([])
+    })
+
     it('for a post rebound when a later shot leaves the table', () => {
         const builder = buildAttack().moveTo(END_WALL_MM, 440, 8).moveTo(ROD_MM.attackA, 300, 2)
         builder.wait(1000).playTo(950, 7).moveTo(920, 680, 2.5)

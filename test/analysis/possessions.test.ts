@@ -133,6 +133,13 @@ describe('a restart', () => {
         expect(possessions.map(({ isRestart }) => isRestart)).toEqual([true, false, true, false])
     })
 
+    it('starts when the hand lets go of a placed ball', () => {
+        const builder = new TrackBuilder(ROD_MM.midfieldA)
+            .wait(200)
+            .wait(600, { visibility: 'absent' })
+        expect(builder.holdAndPassTo(ROD_MM.attackA).analyze().possessions[0].startMs).toBe(800)
+    })
+
     it('is timed from the first touch of a placed ball', () => {
         const builder = new TrackBuilder(ROD_MM.midfieldA).wait(2000)
         builder.moveTo(ROD_MM.midfieldA, 100, 0.5).holdAndPassTo(ROD_MM.attackA)

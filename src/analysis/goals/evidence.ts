@@ -18,7 +18,6 @@ const TRAJECTORY_WEIGHTS: Record<TrajectoryKind, number> = {
     vanishedInFlight: -1.5,
     vanishedOnAttackRod: -2,
     vanishedElsewhere: -2.5,
-    vanishedFarFromGoal: -3,
 }
 const RESTART_WEIGHTS = {
     /** The conceding team serves from its midfield rod, or the ball is rolled in at the center. */

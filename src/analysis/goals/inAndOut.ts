@@ -6,19 +6,24 @@ import {
     getGoalLineMm,
     isInsideGoal,
 } from '../geometry/goalMouth'
-import { getPositionMm, type BallPath } from '../path/ballPath'
+import { computeVelocityMps, getPositionMm, type BallPath } from '../path/ballPath'
 import { estimateRebound } from '../path/rebound'
 import type { IndexRange } from '../track'
 import {
     GOAL_AREA_DEPTH_MM,
     GOAL_LINE_MARGIN_MM,
-    MIN_FAST_SPEED_MPS,
     POST_MARGIN_MM,
     type GoalTrajectory,
 } from './trajectory'
 
+/** A slower ball does not bounce out of a goal. */
+const MIN_IN_AND_OUT_SPEED_MPS = 2
 /** The travel before and after a turn that tells it from noise and from dribbling. */
 const MIN_TRAVEL_MM = 70
+/** Of the samples after the turn, this many steps must lead away from the goal. */
+const RETURN_SAMPLE_COUNT = 12
+const MIN_RETURNING_STEP_COUNT = 3
+const MIN_RETURN_SPEED_MPS = 0.2
 
 /** Returns the samples at which the ball turned back from the goal at which `team` scores. */
 function findTurnIndexes(path: BallPath, range: IndexRange, team: Side): number[] {
@@ -41,13 +46,28 @@ function findTurnIndexes(path: BallPath, range: IndexRange, team: Side): number[
     return turnIndexes
 }
 
-/** Lists the fast rebounds from the goal mouth in `range` that could be in-and-outs for `team`. */
+/** Whether the ball is seen moving away after the turn at the start of `range`, not just elsewhere. */
+function hasReturnFlight(path: BallPath, range: IndexRange, team: Side): boolean {
+    const lastIndex = Math.min(range.lastIndex, range.firstIndex + RETURN_SAMPLE_COUNT)
+    let returningStepCount = 0
+    for (let index = range.firstIndex + 1; index < lastIndex; index++) {
+        const { x, y } = computeVelocityMps(path, index, index + 1)
+        const speedMps = -x * ATTACK_DIRECTIONS[team]
+        returningStepCount += Number(speedMps >= Math.max(MIN_RETURN_SPEED_MPS, Math.abs(y) / 4))
+    }
+    return returningStepCount >= MIN_RETURNING_STEP_COUNT
+}
+
+/**
+ * Lists the fast turns at the goal mouth in `range` that could be goals for `team`. One without a
+ * return flight is a normal goal after which the tracker saw another object.
+ */
 export function findInAndOuts(path: BallPath, range: IndexRange, team: Side): GoalTrajectory[] {
     return findTurnIndexes(path, range, team).flatMap(index => {
         const rebound = estimateRebound(path, range, index, ATTACK_DIRECTIONS[team])
         const distanceMm = computeGoalDistanceMm(rebound.positionMm.x, team)
         if (
-            (rebound.incomingSpeedMps < MIN_FAST_SPEED_MPS && distanceMm > 0) ||
+            (rebound.incomingSpeedMps < MIN_IN_AND_OUT_SPEED_MPS && distanceMm > 0) ||
             distanceMm > GOAL_AREA_DEPTH_MM ||
             computeMissMm(rebound.positionMm.y) > POST_MARGIN_MM
         ) {
@@ -57,7 +77,7 @@ export function findInAndOuts(path: BallPath, range: IndexRange, team: Side): Go
             distanceMm <= GOAL_LINE_MARGIN_MM ? 'reboundedFromLine' : 'reboundedNearLine'
         return {
             kind: isInsideGoal(getPositionMm(path, index)) ? 'reboundedFromGoal' : estimatedKind,
-            type: 'inOut',
+            type: hasReturnFlight(path, { ...range, firstIndex: index }, team) ? 'inOut' : 'normal',
             team,
             tMs: rebound.tMs,
             crossingMm: { x: getGoalLineMm(team), y: rebound.positionMm.y },

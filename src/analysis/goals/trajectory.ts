@@ -6,8 +6,6 @@ export const GOAL_LINE_MARGIN_MM = 40
 export const GOAL_AREA_DEPTH_MM = 130
 /** The error of a corner and of a position: this far outside a post, the ball may be inside. */
 export const POST_MARGIN_MM = 35
-/** A slower ball does not bounce out of a goal, and is seen all the way into it. */
-export const MIN_FAST_SPEED_MPS = 2
 
 /** What the ball did before a stoppage, from the strongest evidence for a goal to the weakest. */
 export type TrajectoryKind =
@@ -21,7 +19,6 @@ export type TrajectoryKind =
     | 'vanishedInFlight'
     | 'vanishedOnAttackRod'
     | 'vanishedElsewhere'
-    | 'vanishedFarFromGoal'
 
 export interface GoalTrajectory {
     kind: TrajectoryKind

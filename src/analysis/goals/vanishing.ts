@@ -10,12 +10,12 @@ import {
 import { getRodAt } from '../geometry/zones'
 import { computeDistanceMm, findSampleIndex, getPositionMm, type BallPath } from '../path/ballPath'
 import { measureLocalVelocity } from '../path/motion'
+import { MIN_STRIKE_SPEED_MPS } from '../speeds'
 import type { Stoppage } from '../stoppages'
 import type { IndexRange } from '../track'
 import {
     GOAL_AREA_DEPTH_MM,
     GOAL_LINE_MARGIN_MM,
-    MIN_FAST_SPEED_MPS,
     POST_MARGIN_MM,
     type GoalTrajectory,
     type TrajectoryKind,
@@ -26,8 +26,6 @@ const ON_LINE_DISTANCE_MM = 10
 /** A projected crossing is off by up to this share of the distance still to fly. */
 const PROJECTION_ERROR_RATIO = 0.3
 const MIN_APPROACH_SPEED_MPS = 0.1
-/** A tracker that sees a flight rarely misses more of its frames in a row. */
-const MAX_MISSED_SAMPLE_COUNT = 3
 const MIN_LONG_STEP_MM = 18
 const VELOCITY_DISTANCE_MM = 25
 const VELOCITY_WINDOW_MS = 100
@@ -82,7 +80,8 @@ function measureApproach(path: BallPath, range: IndexRange, team: Side): Approac
 function estimateCrossing(approach: Approach, team: Side): Point {
     const { positionMm, velocityMps, distanceMm, speedMps } = approach
     const isProjectable =
-        speedMps >= (distanceMm > GOAL_AREA_DEPTH_MM ? MIN_FAST_SPEED_MPS : MIN_APPROACH_SPEED_MPS)
+        speedMps >=
+        (distanceMm > GOAL_AREA_DEPTH_MM ? MIN_STRIKE_SPEED_MPS : MIN_APPROACH_SPEED_MPS)
     return isProjectable && distanceMm > 0
         ? projectToGoalLine(positionMm, velocityMps, team)
         : { x: getGoalLineMm(team), y: positionMm.y }
@@ -108,11 +107,7 @@ function classifyApproach(path: BallPath, approach: Approach, team: Side): Traje
         const isBehindGoalie = distanceMm <= GOAL_LINE_MARGIN_MM
         return isApproaching || isBehindGoalie ? 'vanishedAtGoal' : 'restedAtGoal'
     }
-    if (speedMps < MIN_FAST_SPEED_MPS) {
-        return null
-    }
-    const missedSampleCount = (distanceMm - GOAL_AREA_DEPTH_MM) / (speedMps * path.sampleIntervalMs)
-    return missedSampleCount <= MAX_MISSED_SAMPLE_COUNT ? 'vanishedInFlight' : 'vanishedFarFromGoal'
+    return speedMps >= MIN_STRIKE_SPEED_MPS ? 'vanishedInFlight' : null
 }
 
 function isBlocked(path: BallPath, range: IndexRange, team: Side): boolean {
@@ -153,7 +148,7 @@ export function findVanishing(
     const entryIndex = findEntryIndex(path, range, team)
     const approach = measureApproach(path, { ...range, lastIndex: entryIndex }, team)
     const goal = { type: 'normal', team, crossingMm: estimateCrossing(approach, team) } as const
-    const flightMs = approach.distanceMm / Math.max(approach.speedMps, MIN_FAST_SPEED_MPS)
+    const flightMs = approach.distanceMm / Math.max(approach.speedMps, MIN_STRIKE_SPEED_MPS)
     const isSeenInGoal =
         approach.distanceMm <= ON_LINE_DISTANCE_MM &&
         isInsideGoal(getPositionMm(path, range.lastIndex))

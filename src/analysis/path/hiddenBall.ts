@@ -31,6 +31,8 @@ const MIN_STRIKE_JUMP_MM = 80
 const CATCH_REACH_MM = 40
 /** A ball seen farther from a rod may have been anywhere in between. */
 const MAX_CATCH_DISTANCE_MM = 220
+/** From the attack rod's zone to the end wall, which a shot can cover unseen. */
+const MAX_UNSEEN_FLIGHT_MM = 470
 /** A shorter stop between two flights, with no frame to show it, is taken for a rebound. */
 const MIN_UNSEEN_HOLD_MS = 300
 const VELOCITY_DISTANCE_MM = 25
@@ -97,10 +99,13 @@ function extrapolateEdge(edge: GapEdge, xMm: number): Sample {
 
 /** Whether the ball flies to where it next rests, or is struck near where it was last seen. */
 function isHeldInGap(before: GapEdge, after: GapEdge): boolean {
-    const isNear = Math.abs(after.xMm - before.xMm) <= MAX_CATCH_DISTANCE_MM
-    const isAhead = (after.xMm - before.xMm) * before.velocityMps.x > 0
-    const isStruck = Math.abs(after.velocityMps.x) >= MIN_STRIKE_SPEED_MPS
-    return isNear && (isStruck || (isAhead && !isResting(before) && isResting(after)))
+    const travelMm = after.xMm - before.xMm
+    if (Math.abs(after.velocityMps.x) >= MIN_STRIKE_SPEED_MPS) {
+        return Math.abs(travelMm) <= MAX_UNSEEN_FLIGHT_MM
+    }
+    const isAhead =
+        travelMm * before.velocityMps.x > 0 && Math.abs(travelMm) <= MAX_CATCH_DISTANCE_MM
+    return isAhead && !isResting(before) && isResting(after)
 }
 
 /** Whether the ball left a rod, and is next seen still arriving back at it. */

@@ -1,16 +1,35 @@
 import { BALL_DIAMETER_MM, TABLE_WIDTH_MM } from '@/types'
-import { computeDistanceMm, type BallPath } from '../path/ballPath'
+import { computeDistanceMm, computeElapsedMs, type BallPath } from '../path/ballPath'
+import { isGapEstimated } from '../path/hiddenBall'
 import { findStallIndex, measureLocalVelocity } from '../path/motion'
-import type { IndexRange } from '../track'
+import type { IndexRange, Track } from '../track'
 
 const VELOCITY_WINDOW_MS = 200
 /** A served ball below this speed was placed on the table, not rolled in. */
 const MIN_ROLLING_SPEED_MPS = 0.1
 /** A placed ball has been touched once it is this far from where it lay. */
 const MIN_TOUCH_DISTANCE_MM = 12
+const MIN_IN_HAND_MS = 200
 
 function isAtSideWall(yMm: number): boolean {
     return Math.min(yMm, TABLE_WIDTH_MM - yMm) < 1.5 * BALL_DIAMETER_MM
+}
+
+/** Returns the sample from which a placed ball is in play. A hand can uncover it before letting go. */
+export function findServeIndex(track: Track, path: BallPath, rally: IndexRange): number {
+    let serveIndex = rally.firstIndex
+    for (let index = serveIndex; index < rally.lastIndex; index++) {
+        if (computeDistanceMm(path, rally.firstIndex, index + 1) > BALL_DIAMETER_MM / 2) {
+            break
+        }
+        if (
+            computeElapsedMs(path, index, index + 1) >= MIN_IN_HAND_MS &&
+            !isGapEstimated(track, path, index)
+        ) {
+            serveIndex = index + 1
+        }
+    }
+    return serveIndex
 }
 
 function findFirstTouchIndex(path: BallPath, { firstIndex, lastIndex }: IndexRange): number {

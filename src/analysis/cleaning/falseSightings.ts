@@ -1,14 +1,14 @@
+import type { TimeRange } from '@/types'
 import {
     computeDistanceMm,
     computeElapsedMs,
     computeVelocityMps,
-    createBallPath,
     type BallPath,
     type Sign,
-} from './path/ballPath'
-import { joinFragments, splitAtJumps, type Fragment } from './path/fragments'
-import { MIN_STRIKE_SPEED_MPS } from './speeds'
-import type { Track } from './track'
+} from '../path/ballPath'
+import { joinFragments, splitAtJumps, type Fragment } from './fragments'
+import { MIN_ABSENCE_MS } from '../path/hiddenBall'
+import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '../speeds'
 
 /** A ball that is played moves farther than this; a spot's position only jitters. */
 const MAX_JITTER_MM = 20
@@ -70,6 +70,20 @@ function isDeflectedStrike(path: BallPath, index: number): boolean {
     )
 }
 
+/** Whether the step after `index` is a gap that a pass along the table could have crossed. */
+function isUnseenPass(path: BallPath, index: number): boolean {
+    if (!hasSample(path, index)) {
+        return false
+    }
+    const { x, y } = computeVelocityMps(path, index, index + 1)
+    return (
+        Math.abs(x) <= MIN_SHOT_SPEED_MPS &&
+        Math.abs(y) <= Math.abs(x) &&
+        computeElapsedMs(path, index, index + 1) < MIN_ABSENCE_MS &&
+        computeDistanceMm(path, index, index + 1) <= MAX_FLIGHT_STEP_MM
+    )
+}
+
 function isConnected(path: BallPath, { firstIndex, lastIndex }: Fragment): boolean {
     return (
         hasAdjacentFlight(path, firstIndex, -1) ||
@@ -95,7 +109,8 @@ function isFalseSighting(path: BallPath, fragment: Fragment): boolean {
     const isSpot = Math.max(travelXMm, travelYMm) <= MAX_JITTER_MM
     const isFigure =
         travelXMm <= MAX_FIGURE_TRAVEL_MM &&
-        computeElapsedMs(path, firstIndex, lastIndex) <= MAX_FIGURE_MS
+        computeElapsedMs(path, firstIndex, lastIndex) <= MAX_FIGURE_MS &&
+        !isUnseenPass(path, firstIndex - 1)
     const isSuspect =
         lastIndex - firstIndex + 1 >= MIN_STAY_SAMPLE_COUNT
             ? isSpot || isFigure
@@ -103,7 +118,7 @@ function isFalseSighting(path: BallPath, fragment: Fragment): boolean {
     return isSuspect && !isConnected(path, fragment)
 }
 
-function findFalseSightings(path: BallPath): Fragment[] {
+function findFalseFragments(path: BallPath): Fragment[] {
     const outliers: Fragment[] = []
     const fragments: Fragment[] = []
     // Outliers go first: each cuts a true fragment in two, whose halves would look false.
@@ -120,12 +135,11 @@ function findFalseSightings(path: BallPath): Fragment[] {
     return [...outliers, ...fragments.filter(fragment => isFalseSighting(path, fragment))]
 }
 
-/** Returns `track` without what no ball flies to or from: static spots, figures and outliers. */
-export function removeFalseSightings(track: Track): Track {
-    const path = createBallPath(track)
-    const ranges = findFalseSightings(path).map(({ firstIndex, lastIndex }) => ({
+/** Finds what no ball flies to or from: static spots, figures and outliers. */
+export function findFalseSightings(path: BallPath): TimeRange[] {
+    return findFalseFragments(path).map(({ firstIndex, lastIndex }) => ({
         startMs: path.timesMs[firstIndex],
+        // Includes the frames that a fast video has between two samples.
         endMs: path.timesMs[lastIndex] + 0.75 * path.sampleIntervalMs,
     }))
-    return track.removeBall(ranges)
 }
