@@ -1,5 +1,5 @@
 import { useEffect, useState, type JSX, type ReactNode } from 'react'
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLayout } from '@/hooks/useLayout'
@@ -23,6 +23,8 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
     // Paper fades a modal in only when `visible` changes after mounting.
     const [isVisible, setIsVisible] = useState(false)
     useEffect(() => {
+        // KeyboardAvoidingView ignores a keyboard that is already open, which would cover a sheet.
+        Keyboard.dismiss()
         const frameId = requestAnimationFrame(() => setIsVisible(true))
         return () => cancelAnimationFrame(frameId)
     }, [])
@@ -43,7 +45,7 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
                 onDismiss={onDismiss}
                 overlayAccessibilityLabel="Dismiss"
                 style={styles.wrapper}
-                contentContainerStyle={styles.container}
+                contentContainerStyle={[styles.container, styles.paperSurface]}
             >
                 {/* Paper's surface fills the window here, so it covers Paper's own backdrop. */}
                 <Pressable
@@ -72,12 +74,9 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
 const useStyles = createStyleHook(({ colors }) =>
     StyleSheet.create({
         wrapper: { marginTop: 0, marginBottom: 0 },
-        container: {
-            flex: 1,
-            justifyContent: 'center',
-            pointerEvents: 'box-none',
-            shadowOpacity: 0,
-        },
+        container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+        // On iOS, Paper passes `height` to its inner view but not `flex`. Android draws an elevation.
+        paperSurface: { height: '100%', shadowColor: 'transparent', shadowOpacity: 0 },
         bottomAligned: { justifyContent: 'flex-end' },
         surface: {
             width: '90%',

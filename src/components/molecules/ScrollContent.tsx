@@ -18,6 +18,7 @@ export function ScrollContent({
     return (
         <ScrollView
             automaticallyAdjustKeyboardInsets
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, !isFullWidth && styles.column, contentStyle]}
         >
