@@ -17,6 +17,7 @@ import { FilmingGuideScreen } from '@/screens/sets/FilmingGuideScreen'
 import { GoalReviewScreen } from '@/screens/sets/GoalReviewScreen'
 import { NewSetScreen } from '@/screens/sets/NewSetScreen'
 import { SetReportScreen } from '@/screens/sets/SetReportScreen'
+import { useTheme } from '@/theme'
 import type { RootStackParamList } from './routes'
 import { TabNavigator } from './TabNavigator'
 
@@ -32,8 +33,10 @@ declare module '@react-navigation/core' {
 }
 
 export function AppNavigator(): JSX.Element {
+    // On iOS the native stack owns the status bar, and ignores the `StatusBar` component.
+    const statusBarStyle = useTheme().isDark ? 'light' : 'dark'
     return (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -14,6 +14,7 @@ export function ThemeProvider({ children }: ThemeProviderProps): JSX.Element {
     const isLight = (preference === 'system' ? systemScheme : preference) === 'light'
     return (
         <ThemeContext value={isLight ? LIGHT_THEME : DARK_THEME}>
+            {/* For the start-up and error views. AppNavigator sets the style of its screens. */}
             <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
             {children}
         </ThemeContext>

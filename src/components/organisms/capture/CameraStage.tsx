@@ -1,11 +1,12 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
-import { StatusBar, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/atoms/IconButton'
 import { Notice } from '@/components/molecules/Notice'
 import { Screen } from '@/components/molecules/Screen'
 import type { Capture } from '@/hooks/capture/useCapture'
 import { useLayout } from '@/hooks/useLayout'
+import { useLightStatusBar } from '@/hooks/useLightStatusBar'
 import { RADIUS, SPACING } from '@/theme'
 import type { SetSetup } from '@/types'
 import { CameraFrame } from './CameraFrame'
@@ -31,7 +32,7 @@ export function CameraStage({
     onSwapSides,
 }: CameraStageProps): JSX.Element {
     const navigation = useNavigation()
-    const isFocused = useIsFocused()
+    useLightStatusBar()
     const { isLandscape, isUnfolded } = useLayout()
     const styles = isLandscape || isUnfolded ? wideStyles : tallStyles
     const isIdle =
@@ -41,7 +42,6 @@ export function CameraStage({
 
     return (
         <Screen>
-            {isFocused && <StatusBar barStyle="light-content" />}
             <View style={styles.stage}>
                 <View style={styles.navigation}>
                     <IconButton
