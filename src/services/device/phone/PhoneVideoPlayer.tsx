@@ -1,6 +1,6 @@
-import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react'
+import { type ReactElement, useImperativeHandle, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import Video, { type VideoRef, ViewType } from 'react-native-video'
+import Video, { type VideoRef } from 'react-native-video'
 import type { VideoPlayerProps } from '../videoPlayer'
 
 const PROGRESS_INTERVAL_MS = 50
@@ -17,6 +17,9 @@ export function PhoneVideoPlayer({
 }: VideoPlayerProps): ReactElement {
     const videoRef = useRef<VideoRef>(null)
     const source = useMemo(() => ({ uri }), [uri])
+    // On iOS a change of rate plays a paused video for 100 ms, so it is deferred until playback.
+    const [appliedRate, setAppliedRate] = useState(playbackRate)
+    if (!isPaused && appliedRate !== playbackRate) setAppliedRate(playbackRate)
     useImperativeHandle(ref, () => ({ seekTo: tMs => videoRef.current?.seek(tMs / 1000) }), [])
 
     return (
@@ -26,10 +29,8 @@ export function PhoneVideoPlayer({
             source={source}
             resizeMode="contain"
             paused={isPaused}
-            rate={playbackRate}
+            rate={appliedRate}
             progressUpdateInterval={PROGRESS_INTERVAL_MS}
-            // Unlike a surface, a texture follows screen transitions and rounded corners.
-            viewType={ViewType.TEXTURE}
             // These three leave the user's music playing.
             muted
             disableFocus

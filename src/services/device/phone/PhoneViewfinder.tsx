@@ -86,7 +86,8 @@ export function PhoneViewfinder({
             device="back"
             isActive={isActive}
             outputs={[output]}
-            constraints={CONSTRAINTS}
+            // Without the bias the preview's size comes first, which selects 4K on a large screen.
+            constraints={[...CONSTRAINTS, { resolutionBias: output }]}
             resizeMode="contain"
             orientationSource={getOrientationSource(isRecording, width > height)}
             onSessionConfigSelected={config => {

@@ -52,6 +52,13 @@ test.each<[PermissionStatus, string, string]>([
     expect(await phoneCamera.requestPermission()).toBe(after)
 })
 
+test("the video's resolution takes priority over the preview's", async () => {
+    await renderViewfinder({})
+
+    const { constraints, outputs } = getCameraProps()
+    expect(constraints).toContainEqual({ resolutionBias: outputs?.[0] })
+})
+
 test('the negotiated frame rate is reported when the camera starts', async () => {
     const onReady = jest.fn()
     await renderViewfinder({ onReady })
