@@ -31,10 +31,9 @@ export function Bar({
         shownFraction.set(withTiming(fraction, { duration: GROWTH_DURATION_MS }))
     }, [fraction, shownFraction])
     const direction = origin === 'left' ? -1 : 1
-    const offset = useAnimatedStyle(
-        () => ({ transform: [{ translateX: `${direction * (1 - shownFraction.get()) * 100}%` }] }),
-        [direction, shownFraction],
-    )
+    const offset = useAnimatedStyle(() => ({
+        transform: [{ translateX: `${direction * (1 - shownFraction.get()) * 100}%` }],
+    }))
     return (
         <View aria-hidden style={[styles.track, { height, backgroundColor: colors.raised }]}>
             <Animated.View style={offset}>
