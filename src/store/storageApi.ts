@@ -1,3 +1,4 @@
+import type { ShareResult } from '@/services/device/sharing'
 import { api, TAG_TYPES } from './api'
 import { runUseCase } from './runUseCase'
 import type { Library, LibraryCounts } from '@/services/data/backup/library'
@@ -15,7 +16,7 @@ export const storageApi = api.injectEndpoints({
             providesTags: ['Set', 'Video', 'Player', 'Competition'],
             keepUnusedDataFor: 0,
         }),
-        shareBackup: build.mutation<'shared' | 'cancelled', void>({
+        shareBackup: build.mutation<ShareResult, void>({
             queryFn: runUseCase(shareBackup),
             invalidatesTags: ['Preferences'],
         }),
@@ -26,7 +27,7 @@ export const storageApi = api.injectEndpoints({
             queryFn: runUseCase(restoreBackup),
             invalidatesTags: ['Set', 'Player', 'Competition'],
         }),
-        shareCsv: build.mutation<'shared' | 'cancelled', void>({
+        shareCsv: build.mutation<ShareResult, void>({
             queryFn: runUseCase(shareCsv),
         }),
         deleteAllData: build.mutation<void, void>({

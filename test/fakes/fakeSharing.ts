@@ -1,9 +1,9 @@
-import type { ShareRequest, Sharing } from '@/services/device/sharing'
+import type { ShareRequest, ShareResult, Sharing } from '@/services/device/sharing'
 import type { FakeFileStore } from './fakeFileStore'
 
 export class FakeSharing implements Sharing {
     readonly requests: ShareRequest[] = []
-    result: 'shared' | 'cancelled' = 'shared'
+    result: ShareResult = 'shared'
     private readonly files: FakeFileStore
     private captureCount = 0
 
@@ -17,7 +17,7 @@ export class FakeSharing implements Sharing {
         return path
     }
 
-    async openShareSheet(request: ShareRequest): Promise<'shared' | 'cancelled'> {
+    async openShareSheet(request: ShareRequest): Promise<ShareResult> {
         this.requests.push(request)
         return this.result
     }

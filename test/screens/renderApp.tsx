@@ -17,11 +17,15 @@ export async function pressRadio(name: ButtonName): Promise<void> {
     await userEvent.press(await screen.findByRole('radio', { name }))
 }
 
-/** Starts the whole app on the services of `app`, and opens the newest set from Home. */
-export async function openNewestSet({ services }: TestApp): Promise<void> {
+/** Starts the whole app on the services of a test app. */
+export async function renderApp({ services }: TestApp): Promise<void> {
     // The store's cache timers would outlive the test, and a busy machine would hit the timeouts.
     jest.useFakeTimers()
     await render(<App services={services} />)
+}
+
+export async function openNewestSet(app: TestApp): Promise<void> {
+    await renderApp(app)
     const [card] = await screen.findAllByRole('button', { name: /Unknown player/ })
     await userEvent.press(card)
 }

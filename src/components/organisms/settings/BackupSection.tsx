@@ -4,9 +4,11 @@ import { AppText } from '@/components/atoms/AppText'
 import { Button } from '@/components/atoms/Button'
 import { Icon } from '@/components/atoms/Icon'
 import { Row } from '@/components/atoms/Row'
+import { ConfirmDialog } from '@/components/molecules/ConfirmDialog'
 import { useAction } from '@/hooks/useAction'
+import { useToggle } from '@/hooks/useToggle'
 import type { StorageSummary } from '@/services/data/storage/loadStorageSummary'
-import { useGetPreferencesQuery, useShareBackupMutation } from '@/store'
+import { useGetPreferencesQuery, useSavePreferencesMutation, useShareBackupMutation } from '@/store'
 import { formatCount } from '@/utils/formatNumber'
 import { formatDate } from '@/utils/formatTime'
 import { RestoreButton } from './RestoreButton'
@@ -27,7 +29,15 @@ function describeBackup({ doneSetCount }: StorageSummary, isEmpty: boolean): str
 export function BackupSection({ summary }: BackupSectionProps): JSX.Element {
     const lastBackupAt = useGetPreferencesQuery().data?.lastBackupAt ?? null
     const [shareBackup] = useShareBackupMutation()
-    const backUp = useAction(() => shareBackup().unwrap())
+    const [savePreferences] = useSavePreferencesMutation()
+    const confirmation = useToggle()
+    const backUp = useAction(async () => {
+        if ((await shareBackup().unwrap()) === 'unknown') confirmation.open()
+    })
+    const confirmBackup = useAction(async () => {
+        await savePreferences({ lastBackupAt: Date.now() }).unwrap()
+        confirmation.close()
+    })
     const isEmpty = summary.doneSetCount + summary.playerCount + summary.competitionCount === 0
 
     return (
@@ -52,6 +62,16 @@ export function BackupSection({ summary }: BackupSectionProps): JSX.Element {
                 onPress={() => backUp.run()}
             />
             <RestoreButton />
+            {confirmation.isOpen && (
+                <ConfirmDialog
+                    title="Did you save the backup?"
+                    message="This phone does not tell Fivebar whether the file was saved or sent."
+                    confirmLabel="Yes, saved"
+                    cancelLabel="No"
+                    onConfirm={() => confirmBackup.run()}
+                    onCancel={confirmation.close}
+                />
+            )}
         </SettingsSection>
     )
 }

@@ -1,3 +1,4 @@
+import type { ShareResult } from '@/services/device/sharing'
 import type { AppContext } from '../appContext'
 import { attemptOptionalStep } from '../attemptOptionalStep'
 import { shareTextFiles } from '../export/shareTextFiles'
@@ -5,8 +6,8 @@ import { savePreferences } from '../preferences/savePreferences'
 import { assertBackupSize, serializeBackup } from './backupFile'
 import { loadLibrary } from './library'
 
-/** Remembers the time unless the user cancels the share sheet. */
-export function shareBackup(context: AppContext): Promise<'shared' | 'cancelled'> {
+/** Remembers the time if the share sheet reports that the file was shared. */
+export function shareBackup(context: AppContext): Promise<ShareResult> {
     return context.runOnce('shareBackup', async () => {
         const createdAt = Date.now()
         const text = serializeBackup({ ...(await loadLibrary(context)), createdAt })

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs'
 import { AppError } from '../../appError'
+import type { ShareResult } from '@/services/device/sharing'
 import type { AppContext } from '../appContext'
 
 export interface TextExport {
@@ -14,7 +15,7 @@ export interface TextExport {
 export async function shareTextFiles(
     { services: { files, sharing } }: AppContext,
     { title, mimeType, extension, texts }: TextExport,
-): Promise<'shared' | 'cancelled'> {
+): Promise<ShareResult> {
     const date = dayjs().format('YYYY-MM-DD')
     const filePaths: string[] = []
     try {

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import Share from 'react-native-share'
 import { captureRef } from 'react-native-view-shot'
 import type { Sharing } from '../sharing'
@@ -14,16 +15,20 @@ export const phoneSharing: Sharing = {
         return path
     },
     async openShareSheet({ title, message, filePaths, mimeType }) {
+        const urls = filePaths.map(convertPathToUri)
         const { success } = await Share.open({
             title,
             subject: title,
             message,
-            urls: filePaths.map(convertPathToUri),
+            // On Android `urls` sends ACTION_SEND_MULTIPLE, which fewer apps accept.
+            ...(urls.length === 1 ? { url: urls[0] } : { urls }),
             type: mimeType,
             failOnCancel: false,
             // "Save Image" would ask for photo library access.
             excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
         })
-        return success ? 'shared' : 'cancelled'
+        if (success) return 'shared'
+        // Most Android apps return RESULT_CANCELED after a completed share too.
+        return Platform.OS === 'android' ? 'unknown' : 'cancelled'
     },
 }
