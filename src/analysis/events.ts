@@ -1,42 +1,17 @@
 import type { Goal, Possession, TimeRange } from '@/types'
 import { attributeGoal } from './goals/attribution'
-import { findGoalCandidate, type GoalCandidate } from './goals/candidate'
+import type { GoalCandidate } from './goals/candidate'
 import { createBallPath, type BallPath } from './path/ballPath'
 import { completeHiddenBall } from './path/hiddenBall'
 import { createPossession } from './possessions/createPossession'
-import { findServeIndex } from './possessions/serve'
 import { findTouches } from './possessions/touches'
-import { findStoppages, isDeadBall, type Stoppage } from './stoppages'
-import type { IndexRange, Track } from './track'
-
-/** Fetching, serving and scoring a ball takes longer than this. */
-const MIN_GOAL_INTERVAL_MS = 3000
+import { splitIntoRallies, type Rally } from './rallies'
+import type { Track } from './track'
 
 export interface TrackEvents {
     possessions: Possession[]
     /** Pending candidates in time order. */
     goals: Goal[]
-}
-
-/** The samples from a serve to a dead ball. */
-interface Rally extends IndexRange {
-    goal: GoalCandidate | null
-}
-
-function splitIntoRallies(path: BallPath, stoppages: readonly Stoppage[]): Rally[] {
-    const rallies: Rally[] = []
-    let firstIndex = 0
-    for (const stoppage of stoppages) {
-        const isTooSoon =
-            stoppage.startMs - (rallies.at(-1)?.goal?.tMs ?? -Infinity) < MIN_GOAL_INTERVAL_MS
-        const goal = isTooSoon ? null : findGoalCandidate(path, firstIndex, stoppage)
-        if (goal || isDeadBall(path, stoppage)) {
-            const { lastIndex } = stoppage
-            rallies.push({ firstIndex, lastIndex, goal })
-            firstIndex = lastIndex + 1
-        }
-    }
-    return rallies
 }
 
 function createGoal(id: string, candidate: GoalCandidate, source: Possession | null): Goal {
@@ -53,39 +28,41 @@ function createGoal(id: string, candidate: GoalCandidate, source: Possession | n
     }
 }
 
+function createRallyEvents(
+    path: BallPath,
+    rally: Rally,
+    allBreaks: readonly TimeRange[],
+    createId: () => string,
+): TrackEvents {
+    const { firstIndex, lastIndex, goal } = rally
+    const allTouches = findTouches(path, rally)
+    const { touches, scoringTouch } = goal
+        ? attributeGoal(path, allTouches, goal)
+        : { touches: allTouches, scoringTouch: null }
+    const countedTouches = touches.filter(touch => touch.kind !== 'deflection')
+    const breaks = allBreaks.filter(
+        ({ startMs, endMs }) =>
+            endMs > path.timesMs[firstIndex] && startMs < path.timesMs[lastIndex],
+    )
+    const possessions = countedTouches.map((touch, index) =>
+        createPossession(path, touch, { id: createId(), isRestart: index === 0, breaks }),
+    )
+    const source = scoringTouch && possessions[countedTouches.indexOf(scoringTouch)]
+    return { possessions, goals: goal ? [createGoal(createId(), goal, source)] : [] }
+}
+
+/** `track` is cleaned, and `breaks` are its breaks. */
 export function findEvents(
     track: Track,
     breaks: readonly TimeRange[],
     createId: () => string,
 ): TrackEvents {
     const path = completeHiddenBall(track, createBallPath(track))
-    const possessions: Possession[] = []
-    const goals: Goal[] = []
-    for (const { goal, ...rally } of splitIntoRallies(path, findStoppages(track, path))) {
-        const allTouches = findTouches(path, {
-            ...rally,
-            firstIndex: findServeIndex(track, path, rally),
-        })
-        const { touches, scoringTouch } = goal
-            ? attributeGoal(path, allTouches, goal)
-            : { touches: allTouches, scoringTouch: null }
-        const countedTouches = touches.filter(touch => touch.kind !== 'deflection')
-        const rallyBreaks = breaks.filter(
-            ({ startMs, endMs }) =>
-                endMs > path.timesMs[rally.firstIndex] && startMs < path.timesMs[rally.lastIndex],
-        )
-        const rallyPossessions = countedTouches.map((touch, index) =>
-            createPossession(path, touch, {
-                id: createId(),
-                isRestart: index === 0,
-                breaks: rallyBreaks,
-            }),
-        )
-        possessions.push(...rallyPossessions)
-        if (goal) {
-            const source = scoringTouch && rallyPossessions[countedTouches.indexOf(scoringTouch)]
-            goals.push(createGoal(createId(), goal, source))
-        }
+    const rallyEvents = splitIntoRallies(track, path).map(rally =>
+        createRallyEvents(path, rally, breaks, createId),
+    )
+    return {
+        possessions: rallyEvents.flatMap(events => events.possessions),
+        goals: rallyEvents.flatMap(events => events.goals),
     }
-    return { possessions, goals }
 }

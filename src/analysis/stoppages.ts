@@ -16,8 +16,10 @@ const MIN_END_LINE_OFFSET_MM = TABLE_LENGTH_MM / 2 - BALL_DIAMETER_MM
 export const MAX_PICK_UP_DELAY_MS = 7000
 /** The tracker may follow a carried ball, so after one seen in a goal a short gap is enough. */
 const MIN_PICK_UP_MS = 400
+/** A ball that bounces out of a goal is at least this fast. */
 const MIN_REBOUND_SPEED_MPS = 0.4
 const VELOCITY_WINDOW_MS = 100
+/** During play the rods do not all stand still for this long. */
 const MIN_STILL_MS = 700
 
 /** Where and how the ball comes back after a stoppage. */

@@ -69,6 +69,11 @@ describe('a normal goal', () => {
         expect(builder.analyze().goals).toHaveLength(1)
     })
 
+    it('is found when the goalie restarts while the rods keep moving', () => {
+        const builder = buildShot().moveTo(ROD_MM.goalieB, CENTER_Y_MM, 0.015, ABSENT)
+        expect(builder.holdAndPassTo(ROD_MM.midfieldB).analyze().goals).toHaveLength(1)
+    })
+
     it('is timed at the line when the ball stays visible inside the goal', () => {
         const builder = buildAttack().playTo(1215, 0.5).moveTo(1215, 400, 0.04)
         expect(addServe(builder).analyze().goals).toMatchObject([

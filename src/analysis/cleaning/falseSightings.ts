@@ -6,9 +6,9 @@ import {
     type BallPath,
     type Sign,
 } from '../path/ballPath'
-import { joinFragments, splitAtJumps, type Fragment } from './fragments'
 import { MIN_ABSENCE_MS } from '../path/hiddenBall'
 import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '../speeds'
+import { joinFragments, splitAtJumps, type Fragment } from './fragments'
 
 /** A ball that is played moves farther than this; a spot's position only jitters. */
 const MAX_JITTER_MM = 20
@@ -18,13 +18,16 @@ const MAX_FIGURE_TRAVEL_MM = 60
 const MAX_FIGURE_MS = 1000
 /** Fewer samples cannot show that something stays: they may be part of a flight. */
 const MIN_STAY_SAMPLE_COUNT = 3
+/** A slower ball does not leave a jump between two samples. */
 const MIN_FLIGHT_SPEED_MPS = 0.5
 /** The cosine of the angle within which a flight points at a fragment. */
 const MIN_ALIGNMENT = 0.7
 /** The samples of one flight are no farther apart than this. */
 const MAX_FLIGHT_STEP_MS = 120
 const MAX_FLIGHT_STEP_MM = 400
+/** From a ball behind its rod to the next rod. */
 const MAX_DEFLECTED_STEP_MM = 220
+/** No ball travels this far and back to the same position within this time. */
 const MAX_OUTLIER_MS = 300
 const MIN_OUTLIER_DISTANCE_MM = 200
 

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array'
 import { TABLE_LENGTH_MM, type Side } from '@/types'
 import { computeGoalDistanceMm } from '../geometry/goalMouth'
-import { MIN_ABSENCE_MS } from '../path/hiddenBall'
+import { MAX_UNESTIMATED_HOLD_MS, MIN_ABSENCE_MS } from '../path/hiddenBall'
 import type { Touch } from '../possessions/touches'
 import type { Stoppage } from '../stoppages'
 import type { GoalTrajectory, TrajectoryKind } from './trajectory'
@@ -30,6 +30,8 @@ const RESTART_WEIGHTS = {
     elsewhere: -1,
     /** Something is seen again sooner than a ball can be served: a hand or another object. */
     tooSoon: -1.5,
+    /** It comes back nearby or in flight, long after the tracker gave it up. */
+    lateReturn: -2.5,
     /** The ball was only hidden. */
     none: -3.5,
 }
@@ -42,7 +44,9 @@ const LATER_TOUCH_WEIGHTS = { shot: -4, strike: -2, hold: -1 }
 /** A rebound at the shooter's own end is far more often the wall than a goal. */
 const OWN_IN_AND_OUT_WEIGHT = -1.5
 
+/** A serve usually takes longer, and a hidden ball usually less. */
 const MIN_LONG_ABSENCE_MS = 2000
+/** A ball that merely rolls to a halt is picked up sooner. */
 const MIN_HOLD_MS = 1000
 /** Both midfield zones with their hysteresis. */
 const MIDFIELD_HALF_LENGTH_MM = 170
@@ -59,7 +63,8 @@ function classifyRestart(stoppage: Stoppage, team: Side): keyof typeof RESTART_W
     const { positionMm, isContinuous, isEstimated } = reappearance
     const offsetMm = computeGoalDistanceMm(positionMm.x, team) - TABLE_LENGTH_MM / 2
     if (Math.abs(offsetMm) > MIDFIELD_HALF_LENGTH_MM) {
-        return isContinuous ? 'none' : 'elsewhere'
+        const isLate = !isEstimated && endMs - startMs >= MAX_UNESTIMATED_HOLD_MS
+        return isContinuous ? (isLate ? 'lateReturn' : 'none') : 'elsewhere'
     }
     // An in-and-out can roll to where it is then served, so a nearby return proves nothing here.
     const hasPlayStopped = rodsStillMs !== null || (!isEstimated && isLongAbsence(stoppage))

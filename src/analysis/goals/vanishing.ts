@@ -25,7 +25,9 @@ import {
 const ON_LINE_DISTANCE_MM = 10
 /** A projected crossing is off by up to this share of the distance still to fly. */
 const PROJECTION_ERROR_RATIO = 0.3
+/** Below this, the speed over `VELOCITY_WINDOW_MS` is position noise. */
 const MIN_APPROACH_SPEED_MPS = 0.1
+/** One step of this length shows a direction despite position noise. */
 const MIN_LONG_STEP_MM = 18
 const VELOCITY_DISTANCE_MM = 25
 const VELOCITY_WINDOW_MS = 100

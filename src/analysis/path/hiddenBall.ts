@@ -14,6 +14,8 @@ import { measureLocalVelocity } from './motion'
 
 /** Nobody fetches and serves a ball faster than this, so a shorter gap is always a hidden ball. */
 export const MIN_ABSENCE_MS = 1000
+/** A ball that the tracker reports as gone for longer may have been scored and served again. */
+export const MAX_UNESTIMATED_HOLD_MS = 4000
 
 /** A shorter gap is at most one missed frame at 30 fps, which a straight line fills well enough. */
 const MIN_GAP_MS = 75
@@ -105,7 +107,8 @@ function isHeldInGap(before: GapEdge, after: GapEdge): boolean {
     }
     const isAhead =
         travelMm * before.velocityMps.x > 0 && Math.abs(travelMm) <= MAX_CATCH_DISTANCE_MM
-    return isAhead && !isResting(before) && isResting(after)
+    const isBrief = after.tMs - before.tMs < MAX_UNESTIMATED_HOLD_MS
+    return isAhead && isBrief && !isResting(before) && isResting(after)
 }
 
 /** Whether the ball left a rod, and is next seen still arriving back at it. */

@@ -95,7 +95,10 @@ export function findStallIndex(path: BallPath, scan: Scan, velocityMps: Point): 
     return null
 }
 
-/** Returns the mean velocity over the first samples of `scan` that span `distanceMm` or `maxMs`. */
+/**
+ * Returns the mean velocity over the first samples of `scan` that span `distanceMm` along the table
+ * or `maxMs`, and over one step at least.
+ */
 export function measureLocalVelocity(
     path: BallPath,
     scan: Scan,

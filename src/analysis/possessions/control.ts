@@ -8,20 +8,23 @@ import {
     measureLocalVelocity,
     type Scan,
 } from '../path/motion'
+import { MIN_STRIKE_SPEED_MPS } from '../speeds'
 import type { IndexRange } from '../track'
 import type { ZoneVisit } from './zoneVisits'
 
+/** A shorter stop is a rebound or a first-time strike. */
 const MIN_POSSESSION_MS = 150
 /** A ball that averages more along the table between catch and release was only slowed. */
 const MAX_DRIFT_MPS = 0.25
 
+/** The speed at a zone border is measured over this distance, or at most this time. */
 const BORDER_DISTANCE_MM = 30
 const BORDER_WINDOW_MS = 200
 /** A ball that is first or last seen below this speed along the table is at rest there. */
 const MIN_ROLLING_SPEED_MPS = 0.1
 /** A ball that turns this far ahead of a rod was turned by the next one. */
 const MIN_BLOCK_DISTANCE_MM = 55
-const MIN_BLOCKED_SPEED_MPS = 1
+/** A blocked strike reaches the next rod within this time. */
 const BLOCK_WINDOW_MS = 70
 /** A ball that crosses a zone within this distance of a constant speed was not touched. */
 const MAX_ROLLING_DEVIATION_MM = 20
@@ -82,7 +85,7 @@ function findBlockedStrikeIndex(
     const direction = ATTACK_DIRECTIONS[TABLE_RODS[zoneIndex].side]
     const aheadMm = (path.xMm[scan.fromIndex] - getRodX(zoneIndex) * TABLE_LENGTH_MM) * direction
     const { x } = measureLocalVelocity(path, scan, BORDER_DISTANCE_MM, BLOCK_WINDOW_MS)
-    const isBlocked = aheadMm >= MIN_BLOCK_DISTANCE_MM && x * direction >= MIN_BLOCKED_SPEED_MPS
+    const isBlocked = aheadMm >= MIN_BLOCK_DISTANCE_MM && x * direction >= MIN_STRIKE_SPEED_MPS
     return isBlocked ? findStallIndex(path, scan, { x, y: 0 }) : null
 }
 

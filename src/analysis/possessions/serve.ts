@@ -9,6 +9,7 @@ const VELOCITY_WINDOW_MS = 200
 const MIN_ROLLING_SPEED_MPS = 0.1
 /** A placed ball has been touched once it is this far from where it lay. */
 const MIN_TOUCH_DISTANCE_MM = 12
+/** A shorter gap is a missed detection, not a hand. */
 const MIN_IN_HAND_MS = 200
 
 function isAtSideWall(yMm: number): boolean {
