@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react'
 import { useServices } from '@/hooks/useServices'
 import type { TrackingProgress } from '@/services/device/ballTracker'
+import type { Point } from '@/types'
 import { estimateRemainingMs, type Throughput } from './timeEstimate'
 
 export interface TrackingStatus {
     /** Null before the tracker's first event. */
     progress: TrackingProgress | null
     remainingMs: number | null
+    /** Where the ball was last seen, so that its mark does not flicker while it is hidden. */
+    ballPosition: Point | null
     /** The user has left the app. */
     isPaused: boolean
 }
@@ -16,6 +19,7 @@ export function useTrackingProgress(): TrackingStatus {
     const [status, setStatus] = useState<TrackingStatus>({
         progress: null,
         remainingMs: null,
+        ballPosition: null,
         isPaused: false,
     })
 
@@ -32,7 +36,12 @@ export function useTrackingProgress(): TrackingStatus {
             }
             lastEvent = { frameCount, receivedAt }
             const remainingMs = estimateRemainingMs(throughput, totalFrameCount - frameCount)
-            setStatus(previous => ({ ...previous, progress, remainingMs }))
+            setStatus(previous => ({
+                ...previous,
+                progress,
+                remainingMs,
+                ballPosition: progress.ballPosition ?? previous.ballPosition,
+            }))
         })
         const removeForegroundListener = system.addForegroundListener(isForeground => {
             // The time spent in the background is not part of the throughput.

@@ -39,7 +39,7 @@ export function AnalysisProgress(props: AnalysisProgressProps): JSX.Element {
     const { set, fps, isComplete, onCancel } = props
     const { isLandscape, isUnfolded } = useLayout()
     const status = useTrackingProgress()
-    const { progress } = status
+    const { progress, ballPosition } = status
     const isWide = isLandscape || isUnfolded
     const isShort = isLandscape && !isUnfolded
     const durationMs = set.endMs - set.startMs
@@ -72,9 +72,7 @@ export function AnalysisProgress(props: AnalysisProgressProps): JSX.Element {
                 <View style={[styles.details, isWide && styles.pane]}>
                     <Card>
                         <TableDrawing colors={{ A: set.teams.A.color, B: set.teams.B.color }}>
-                            {progress?.ballPosition && (
-                                <BallMark position={progress.ballPosition} />
-                            )}
+                            {ballPosition && <BallMark position={ballPosition} />}
                         </TableDrawing>
                         <Row isSpread>
                             <AppText variant="caption" tone="muted">

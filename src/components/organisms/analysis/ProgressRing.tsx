@@ -34,7 +34,7 @@ export function ProgressRing({ percent, caption, isPaused }: ProgressRingProps):
         >
             <View style={styles.drawing}>
                 <Svg width={SIZE} height={SIZE}>
-                    <Circle {...ring} stroke={colors.raised} />
+                    <Circle {...ring} stroke={colors.outline} />
                     <Circle
                         {...ring}
                         stroke={isPaused ? colors.neutral : colors.accent}

@@ -92,7 +92,12 @@ export function FullScreenCalibration({ calibration, menu }: CalibrationLayoutPr
                 <Row isSpread style={styles.bottomRow}>
                     {isUnfolded ? trimPanel : mappingButtons}
                     {!isUnfolded && trimming.isOpen && trimPanel}
-                    <View style={[styles.group, isUnfolded && styles.horizontal]}>
+                    <View
+                        style={[
+                            styles.group,
+                            isUnfolded && [styles.paneGroup, { width: paneWidth }],
+                        ]}
+                    >
                         {isUnfolded ? (
                             mappingButtons
                         ) : (
@@ -122,6 +127,7 @@ const styles = StyleSheet.create({
     bottomRow: { alignItems: 'flex-end', pointerEvents: 'box-none' },
     group: { gap: SPACING.sm, pointerEvents: 'box-none' },
     horizontal: { flexDirection: 'row' },
+    paneGroup: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
     panel: { borderRadius: RADIUS.sheet, backgroundColor: VIDEO_SCRIM },
     hint: {
         flexShrink: 1,

@@ -41,7 +41,7 @@ export function SplitDialog({
     return (
         <Dialog
             title={`Split at ${formatVideoTime(atMs)}?`}
-            message="This makes two sets of one match, for good."
+            message="You get two sets of one match. This cannot be undone."
             onDismiss={split.cancel}
             actions={
                 <>
