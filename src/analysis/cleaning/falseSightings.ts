@@ -127,7 +127,7 @@ function findFalseFragments(path: BallPath): Fragment[] {
     // Outliers go first: each cuts a true fragment in two, whose halves would look false.
     let isAfterOutlier = false
     for (const fragment of splitAtJumps(path)) {
-        const previous = isAfterOutlier ? fragments.pop() : undefined
+        const previous: Fragment | undefined = isAfterOutlier ? fragments.pop() : undefined
         isAfterOutlier = !previous && isOutlier(path, fragment) && isFalseSighting(path, fragment)
         if (isAfterOutlier) {
             outliers.push(fragment)
