@@ -32,7 +32,7 @@ export interface SetSetup {
 /** One set. `startMs`, `endMs` and all its event times are times in its recording. */
 export interface GameSet extends SetSetup, TimeRange {
     id: string
-    /** Epoch milliseconds. */
+    /** The time of `startMs` in epoch milliseconds, which orders the sets of a match. */
     recordedAt: number
     status: SetStatus
     /** Null once the set is done. */

@@ -8,4 +8,6 @@ export interface Recording {
     /** The displayed size, after rotation. */
     widthPx: number
     heightPx: number
+    /** One part of the split video is done, and no longer refers to it. */
+    hasDoneSet: boolean
 }

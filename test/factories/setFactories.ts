@@ -59,4 +59,5 @@ export const recordingFactory = Factory.define<Recording>(({ sequence }) => ({
     fps: 60,
     widthPx: 1920,
     heightPx: 1080,
+    hasDoneSet: false,
 }))

@@ -1,5 +1,4 @@
 import inRange from 'lodash/inRange'
-import pick from 'lodash/pick'
 import { orderCornersClockwise, validateCorners, type CornerValidity } from '@/analysis'
 import { useAction, type Action } from '@/hooks/useAction'
 import { useReplaceScreen } from '@/hooks/useReplaceScreen'
@@ -36,9 +35,7 @@ export function useCalibration(set: GameSet, video: SetVideo): CalibrationState 
     const replaceScreen = useReplaceScreen()
     const [saveCalibration] = useSaveCalibrationMutation()
     const aspectRatio = video.widthPx / video.heightPx
-    // A part of a split video must not grow into its neighbors.
-    const bounds =
-        video.setCount > 1 ? pick(set, 'startMs', 'endMs') : { startMs: 0, endMs: video.durationMs }
+    const bounds = video.availableRange
     const frame = useStillFrame(set.id, bounds, set.calibrationMs)
     const trim = useTrim(set, bounds)
     const draft = useCornerDraft(set, frame.frameMs)

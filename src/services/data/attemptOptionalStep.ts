@@ -1,8 +1,10 @@
 /**
  * Runs a step whose failure loses no record, such as a clean-up that start-up repeats, and returns
- * whether it succeeded. Throwing would report a committed change as failed.
+ * undefined if it fails. Throwing would report a committed change as failed.
  */
-export async function attemptOptionalStep(step: () => Promise<void>): Promise<boolean> {
-    const [result] = await Promise.allSettled([step()])
-    return result.status === 'fulfilled'
+export async function attemptOptionalStep<Result>(
+    step: () => Promise<Result>,
+): Promise<Result | undefined> {
+    const [outcome] = await Promise.allSettled([step()])
+    return outcome.status === 'fulfilled' ? outcome.value : undefined
 }

@@ -60,6 +60,7 @@ export const recordings = sqliteTable('recordings', {
     fps: real('fps').notNull(),
     widthPx: integer('width_px').notNull(),
     heightPx: integer('height_px').notNull(),
+    hasDoneSet: integer('has_done_set', { mode: 'boolean' }).notNull().default(false),
 })
 
 /** Videos whose records are gone and whose files may still exist. */

@@ -42,6 +42,17 @@ describe('createSet', () => {
         })
     })
 
+    it('dates a set by its start when the video states the end of the recording', async () => {
+        const endedAt = Date.UTC(2025, 4, 17)
+        const { ballTracker, files } = app.services
+        Object.assign(ballTracker.videoInfo, { recordedAt: endedAt, durationMs: 60_000 })
+        files.addFile('/documents/videos/new.mp4', { modifiedAt: endedAt })
+
+        expect(await createSet(app, { setup, fileName: 'new.mp4' })).toMatchObject({
+            recordedAt: endedAt - 60_000,
+        })
+    })
+
     it('remembers the setup', async () => {
         await createSetOfVideo()
 

@@ -6,6 +6,7 @@ import {
     startTestApp,
     type TestApp,
 } from './testApp'
+import { renamePlayer } from '@/services/data/players/renamePlayer'
 import { finishReview } from '@/services/data/review/finishReview'
 import { splitRecord } from '@/services/data/review/splitRecord'
 import { splitSet } from '@/services/data/review/splitSet'
@@ -13,6 +14,7 @@ import { deleteSet } from '@/services/data/sets/deleteSet'
 import { loadSetDetail, type SetDetail } from '@/services/data/sets/loadSetDetail'
 import { loadTrack } from '@/services/data/sets/loadTrack'
 import { updateSet } from '@/services/data/sets/updateSet'
+import { competitionNameSchema } from '@/services/validation'
 import type { LineupSegment, SetFormat } from '@/types'
 
 describe('splitSet', () => {
@@ -72,6 +74,15 @@ describe('splitSet', () => {
         ])
     })
 
+    it('shortens the name of the match to one that a restore accepts', async () => {
+        await renamePlayer(app, { id: 'Ana', name: '🇸🇪'.repeat(20) })
+        await renamePlayer(app, { id: 'Ben', name: '🇩🇪'.repeat(20) })
+
+        const [{ matchName }] = await splitBetweenGoals()
+
+        expect(competitionNameSchema.safeParse(matchName).error).toBeUndefined()
+    })
+
     it("keeps the parts in the set's match", async () => {
         const match = competitionFactory.build()
         await app.repositories.commit([app.repositories.competitions.prepareSave(match)])
@@ -86,6 +97,34 @@ describe('splitSet', () => {
         const [, second] = await splitBetweenGoals(true)
 
         expect(second.set.teams).toEqual(buildTeams(['Ben'], ['Ana']))
+    })
+
+    it('carries a change of sides over to the parts that were split off before', async () => {
+        const [, last] = await splitBetweenGoals(true)
+
+        await splitSet(app, { setId, atMs: 20_000, hasChangedSides: true })
+
+        expect((await loadSetDetail(app, last.set.id)).set.teams).toEqual(
+            buildTeams(['Ana'], ['Ben']),
+        )
+    })
+
+    it('keeps the last part from growing into a part that is done', async () => {
+        const [first, second] = await splitBetweenGoals()
+
+        await finishReview(app, first.set.id)
+
+        const { video } = await loadSetDetail(app, second.set.id)
+        expect(video?.availableRange.startMs).toBe(BETWEEN_GOALS_MS)
+    })
+
+    it('lets the last part grow into a part that was deleted', async () => {
+        const [first, second] = await splitBetweenGoals()
+
+        await deleteSet(app, first.set.id)
+
+        const { video } = await loadSetDetail(app, second.set.id)
+        expect(video?.availableRange.startMs).toBe(0)
     })
 
     it('keeps the video until the last part is done', async () => {

@@ -1,9 +1,11 @@
+import { alignGoals } from '@/analysis'
+import { countScore } from '@/statistics'
+import type { BallHint, Corners, GameSet, Goal, TimeRange } from '@/types'
 import { AppError } from '../../appError'
 import { cornersSchema } from '../../validation'
 import type { AppContext } from '../appContext'
 import { attemptOptionalStep } from '../attemptOptionalStep'
 import { requireSet, UNFINISHED_STATUSES } from '../sets/requireSet'
-import type { BallHint, Corners, TimeRange } from '@/types'
 
 /** `startMs` and `endMs` trim the set within its recording. */
 export interface CalibrationUpdate extends TimeRange {
@@ -15,9 +17,19 @@ export interface CalibrationUpdate extends TimeRange {
     viewSignature?: number[]
 }
 
+/** A detected goal's team follows from the goal mapping, so a swap voids its confirmation. */
+function reopenAfterSwap(goals: Goal[], set: GameSet, corners: Corners): Goal[] {
+    const isSwapped = set.corners !== null && alignGoals(corners, set.corners) !== corners
+    return goals.map(goal =>
+        isSwapped && goal.source === 'detected' && goal.state === 'confirmed'
+            ? { ...goal, state: 'pending' }
+            : goal,
+    )
+}
+
 /** Sets the status to `calibrating`. Goals stay, for the next analysis to match. */
 export function saveCalibration(context: AppContext, update: CalibrationUpdate): Promise<void> {
-    const { sets, preferences, commit } = context.repositories
+    const { sets, events, preferences, commit } = context.repositories
     const { setId, startMs, endMs, calibrationMs, ballHint, viewSignature } = update
     return context.runExclusive(async () => {
         if (!(startMs >= 0 && startMs < endMs)) {
@@ -25,6 +37,7 @@ export function saveCalibration(context: AppContext, update: CalibrationUpdate):
         }
         const corners = cornersSchema.parse(update.corners)
         const set = await requireSet(context, setId, UNFINISHED_STATUSES)
+        const goals = reopenAfterSwap(await events.listGoals(setId), set, corners)
         await commit([
             sets.prepareSave({
                 ...set,
@@ -33,9 +46,12 @@ export function saveCalibration(context: AppContext, update: CalibrationUpdate):
                 endMs,
                 calibrationMs,
                 ballHint,
+                recordedAt: set.recordedAt + Math.round(startMs - set.startMs),
+                score: countScore(goals),
                 status: 'calibrating',
                 failureReason: null,
             }),
+            ...goals.map(goal => events.prepareSaveGoal(setId, goal)),
         ])
         if (viewSignature) {
             await attemptOptionalStep(() =>

@@ -1,5 +1,6 @@
 import type { CornerSuggestion } from '../../device/ballTracker'
 import type { AppContext } from '../appContext'
+import { attemptOptionalStep } from '../attemptOptionalStep'
 import { requireSetVideo } from '../recordings/loadSetVideo'
 import { requireSet } from '../sets/requireSet'
 import type { FrameRequest } from './loadFrame'
@@ -17,9 +18,7 @@ export async function suggestCalibration(
 ): Promise<CalibrationSuggestion> {
     const video = await requireSetVideo(context, await requireSet(context, setId))
     const suggestion = await context.services.ballTracker.suggestCorners(video.path, tMs)
-    const { lastCalibration } = await context.repositories.preferences.load()
-    const isReusable =
-        lastCalibration !== null &&
-        isSameView(lastCalibration.viewSignature, suggestion.viewSignature)
-    return { ...suggestion, lastCorners: isReusable ? lastCalibration.corners : null }
+    const last = (await attemptOptionalStep(context.repositories.preferences.load))?.lastCalibration
+    const isReusable = last && isSameView(last.viewSignature, suggestion.viewSignature)
+    return { ...suggestion, lastCorners: isReusable ? last.corners : null }
 }

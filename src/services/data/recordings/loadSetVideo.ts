@@ -2,7 +2,7 @@ import { AppError } from '../../appError'
 import type { AppContext } from '../appContext'
 import { requireRecord } from '../requireRecord'
 import { getVideoPath } from './filePaths'
-import type { GameSet, Recording } from '@/types'
+import type { GameSet, Recording, TimeRange } from '@/types'
 
 export interface SetVideo extends Recording {
     path: string
@@ -14,17 +14,20 @@ export interface SetVideo extends Recording {
     setCount: number
     /** The unfinished set of this file that follows this one, or else its first other one. */
     nextSetId: string | null
+    /** The part of the video that the set may cover without overlapping another set. */
+    availableRange: TimeRange
 }
 
 /** Returns null for a done set. */
 export async function loadSetVideo(
     { services: { files }, repositories: { recordings, sets } }: AppContext,
-    { id, recordingId }: GameSet,
+    { id, recordingId, startMs, endMs }: GameSet,
 ): Promise<SetVideo | null> {
     if (recordingId === null) return null
     const recording = await requireRecord(recordings, recordingId)
     const path = getVideoPath(files, recording.fileName)
     const setIds = await sets.listIds({ recordingId })
+    const isSplit = setIds.length > 1 || recording.hasDoneSet
     return {
         ...recording,
         path,
@@ -32,6 +35,7 @@ export async function loadSetVideo(
         isMissing: !(await files.hasFile(path)),
         setCount: setIds.length,
         nextSetId: setIds.length > 1 ? setIds[(setIds.indexOf(id) + 1) % setIds.length] : null,
+        availableRange: isSplit ? { startMs, endMs } : { startMs: 0, endMs: recording.durationMs },
     }
 }
 

@@ -10,10 +10,11 @@ import type { GameSet } from '@/types'
 export async function prepareReleaseRecording(
     { repositories: { sets, recordings } }: AppContext,
     { id, recordingId }: GameSet,
+    reason: 'done' | 'deleted',
 ): Promise<Write> {
     if (recordingId === null) return []
+    const recording = await requireRecord(recordings, recordingId)
     const setIds = await sets.listIds({ recordingId })
-    if (setIds.some(setId => setId !== id)) return []
-    const { fileName } = await requireRecord(recordings, recordingId)
-    return recordings.prepareDelete(fileName)
+    if (setIds.every(setId => setId === id)) return recordings.prepareDelete(recording.fileName)
+    return reason === 'done' ? recordings.prepareSave({ ...recording, hasDoneSet: true }) : []
 }

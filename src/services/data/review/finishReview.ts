@@ -24,7 +24,7 @@ export function finishReview(context: AppContext, setId: string): Promise<void> 
             sets.prepareSave(set),
             prepareCacheStatistics(context, { set, ...setEvents }),
             tracks.prepareDelete(setId),
-            await prepareReleaseRecording(context, stored),
+            await prepareReleaseRecording(context, stored, 'done'),
         ])
         await cleanUpFiles(context)
     })

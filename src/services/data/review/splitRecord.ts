@@ -1,6 +1,7 @@
 import findLastIndex from 'lodash/findLastIndex'
 import { countScore } from '@/statistics'
-import type { BySide, GameSet, LineupSegment, SetRecord, Side, TeamSlot, TimeRange } from '@/types'
+import type { GameSet, LineupSegment, SetRecord, Side, TimeRange } from '@/types'
+import { swapPlayers } from '@/utils/setupEditing'
 
 export interface SplitPoint {
     atMs: number
@@ -50,11 +51,6 @@ function sliceRecord(
     }
 }
 
-/** The colors stay, because they belong to the table's figures. */
-function swapLineups({ A, B }: BySide<TeamSlot>): BySide<TeamSlot> {
-    return { A: { ...A, segments: B.segments }, B: { ...B, segments: A.segments } }
-}
-
 /** Divides a set's events, lineups and breaks at `atMs`. The second part takes `secondSetId`. */
 export function splitRecord(
     record: SetRecord,
@@ -68,7 +64,7 @@ export function splitRecord(
         ...second.set,
         id: secondSetId,
         recordedAt: recordedAt + Math.round(atMs - startMs),
-        teams: hasChangedSides ? swapLineups(second.set.teams) : second.set.teams,
+        teams: (hasChangedSides ? swapPlayers(second.set) : second.set).teams,
     }
     return [first, { ...second, set: secondSet }]
 }

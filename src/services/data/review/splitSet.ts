@@ -1,4 +1,3 @@
-import truncate from 'lodash/truncate'
 import { v4 as createId } from 'uuid'
 import { AppError } from '../../appError'
 import type { Write } from '../../local/database'
@@ -16,6 +15,7 @@ import {
     SIDES,
 } from '@/types'
 import { createPlayerNames } from '@/utils/playerNames'
+import { swapPlayers } from '@/utils/setupEditing'
 
 /** Keeps a slip on the scrubber from making a set in which nothing can have happened. */
 export const MIN_SPLIT_PART_MS = 1000
@@ -30,14 +30,18 @@ export interface SplitResult {
     matchId: string
 }
 
+/** Counts code points, as `competitionNameSchema` does. */
+function truncateMatchName(name: string): string {
+    const codePoints = [...name]
+    if (codePoints.length <= MAX_COMPETITION_NAME_LENGTH) return name
+    return `${codePoints.slice(0, MAX_COMPETITION_NAME_LENGTH - 1).join('')}…`
+}
+
 /** Returns a match named after the set's opening lineups. */
 async function buildMatch({ repositories }: AppContext, set: GameSet): Promise<Competition> {
     const { getLineupName } = createPlayerNames(await repositories.players.list())
     const teamNames = SIDES.map(side => getLineupName(set.teams[side].segments[0]))
-    const name = truncate(teamNames.join(' vs '), {
-        length: MAX_COMPETITION_NAME_LENGTH,
-        omission: '…',
-    })
+    const name = truncateMatchName(teamNames.join(' vs '))
     const { recordedAt: date, format } = set
     return { id: createId(), kind: 'match', name, parentId: null, date, format }
 }
@@ -50,6 +54,15 @@ function prepareSavePart(context: AppContext, part: SetRecord, track: Track | nu
         ...events.prepareSave(set.id, part),
         ...(track ? tracks.prepareSave(set.id, track.slice(set).toBuffer()) : []),
     ]
+}
+
+/** The parts that were split off `set` earlier took their sides from it, so they change too. */
+async function prepareSwapLaterParts(context: AppContext, set: GameSet): Promise<Write> {
+    const { sets } = context.repositories
+    const parts = set.recordingId === null ? [] : await sets.list({ recordingId: set.recordingId })
+    return parts
+        .filter(part => part.startMs >= set.endMs)
+        .flatMap(part => sets.prepareSave({ ...part, teams: swapPlayers(part).teams }))
 }
 
 async function commitSplit(context: AppContext, request: SplitRequest): Promise<SplitResult> {
@@ -69,6 +82,7 @@ async function commitSplit(context: AppContext, request: SplitRequest): Promise<
     await commit([
         competitions.prepareSave(match),
         ...parts.map(part => prepareSavePart(context, part, track)),
+        request.hasChangedSides ? await prepareSwapLaterParts(context, set) : [],
     ])
     return { secondSetId, matchId: match.id }
 }

@@ -1,4 +1,5 @@
 import { v4 as createId } from 'uuid'
+import type { VideoInfo } from '../../device/ballTracker'
 import { setSetupSchema } from '../../validation'
 import type { AppContext } from '../appContext'
 import { attemptOptionalStep } from '../attemptOptionalStep'
@@ -19,10 +20,18 @@ async function findSetOfVideo(context: AppContext, fileName: string): Promise<Ga
     return recording && requireRecord(sets, (await sets.listIds({ recordingId: recording.id }))[0])
 }
 
-/** For a video that states no recording time. */
-async function getFileTime({ services: { files } }: AppContext, fileName: string): Promise<number> {
+/**
+ * Android cameras state the end of a recording as its time, which would put the parts of a split
+ * video after later sets. The file's last change, less the duration, bounds the start.
+ */
+async function estimateStartTime(
+    { services: { files } }: AppContext,
+    fileName: string,
+    { recordedAt, durationMs }: VideoInfo,
+): Promise<number> {
     const entries = await files.listFiles(files.videoDirectory)
-    return entries.find(entry => entry.name === fileName)?.modifiedAt ?? Date.now()
+    const modifiedAt = entries.find(entry => entry.name === fileName)?.modifiedAt ?? Date.now()
+    return recordedAt === null ? modifiedAt : Math.min(recordedAt, modifiedAt - durationMs)
 }
 
 /**
@@ -39,14 +48,14 @@ export function createSet(context: AppContext, { setup, fileName }: NewSet): Pro
         const video = await ballTracker.probeVideo(getVideoPath(files, fileName))
         validateVideo(video)
         const { recordedAt, ...videoFields } = video
-        const recording = { ...videoFields, id: createId(), fileName }
+        const recording = { ...videoFields, id: createId(), fileName, hasDoneSet: false }
         // A remembered setup may name a match that has been deleted since.
         const match = setup.competitionId ? await competitions.load(setup.competitionId) : undefined
         const set: GameSet = {
             ...setSetupSchema.parse(setup),
             id: createId(),
             competitionId: match?.kind === 'match' ? match.id : null,
-            recordedAt: Math.round(recordedAt ?? (await getFileTime(context, fileName))),
+            recordedAt: Math.round(await estimateStartTime(context, fileName, video)),
             status: 'calibrating',
             recordingId: recording.id,
             startMs: 0,

@@ -8,7 +8,10 @@ export function deleteSet(context: AppContext, setId: string): Promise<void> {
     return context.runExclusive(async () => {
         const set = await sets.load(setId)
         if (!set) return
-        await commit([sets.prepareDelete(setId), await prepareReleaseRecording(context, set)])
+        await commit([
+            sets.prepareDelete(setId),
+            await prepareReleaseRecording(context, set, 'deleted'),
+        ])
         await cleanUpFiles(context)
     })
 }
