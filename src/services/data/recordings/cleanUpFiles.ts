@@ -1,5 +1,6 @@
 import type { AppContext } from '../appContext'
 import { attemptOptionalStep } from '../attemptOptionalStep'
+import { deleteCachedFiles } from '../storage/deleteCachedFiles'
 import { FRAME_FILE_PREFIX, getVideoPath } from './filePaths'
 
 async function deleteQueuedVideo(context: AppContext, fileName: string): Promise<void> {
@@ -7,14 +8,6 @@ async function deleteQueuedVideo(context: AppContext, fileName: string): Promise
     const { recordings, commit } = context.repositories
     await files.deleteFile(getVideoPath(files, fileName))
     await commit([recordings.prepareCompleteDeletion(fileName)])
-}
-
-async function deleteFrames({ services: { files } }: AppContext): Promise<void> {
-    for (const { name } of await files.listFiles(files.cacheDirectory)) {
-        if (name.startsWith(FRAME_FILE_PREFIX)) {
-            await files.deleteFile(`${files.cacheDirectory}/${name}`)
-        }
-    }
 }
 
 /** Deletes the queued videos and all still frames. What fails is retried at the next call. */
@@ -25,5 +18,5 @@ export async function cleanUpFiles(context: AppContext): Promise<void> {
             await attemptOptionalStep(() => deleteQueuedVideo(context, fileName))
         }
     })
-    await attemptOptionalStep(() => deleteFrames(context))
+    await attemptOptionalStep(() => deleteCachedFiles(context, FRAME_FILE_PREFIX))
 }

@@ -2,12 +2,7 @@ import union from 'lodash/union'
 import type { AppContext } from '../appContext'
 import { attemptOptionalStep } from '../attemptOptionalStep'
 import { cleanUpFiles } from '../recordings/cleanUpFiles'
-
-async function deleteCachedFiles({ services: { files } }: AppContext): Promise<void> {
-    for (const { name } of await files.listFiles(files.cacheDirectory)) {
-        await files.deleteFile(`${files.cacheDirectory}/${name}`)
-    }
-}
+import { deleteCachedFiles } from './deleteCachedFiles'
 
 /** Deletes every record, video, exported file and preference. */
 export function deleteAllData(context: AppContext): Promise<void> {

@@ -23,7 +23,9 @@ export interface Repositories {
     preferences: PreferenceRepository
     /** Runs the results of the repositories' `prepare` methods in order, as one transaction. */
     commit(writes: Write[]): Promise<void>
-    /** Rewrites the database file, so that it keeps nothing of deleted rows. */
+    /** Makes this connection overwrite what it deletes, which SQLite otherwise leaves readable. */
+    enableSecureDelete(): Promise<void>
+    /** Returns the space of deleted rows to the system. */
     compact(): Promise<void>
 }
 
@@ -32,6 +34,11 @@ export function createRepositories(
     keyValueStore: KeyValueStore,
 ): Repositories {
     const database = createDatabase(connection)
+
+    async function runCommand(sql: string): Promise<void> {
+        await connection.queryRows({ sql, params: [] })
+    }
+
     return {
         players: createPlayerRepository(database),
         competitions: createCompetitionRepository(database),
@@ -43,8 +50,7 @@ export function createRepositories(
         results: createResultRepository(database),
         preferences: createPreferenceRepository(keyValueStore),
         commit: writes => connection.executeBatch(writes.flat()),
-        async compact() {
-            await connection.queryRows({ sql: 'VACUUM', params: [] })
-        },
+        enableSecureDelete: () => runCommand('PRAGMA secure_delete = ON'),
+        compact: () => runCommand('VACUUM'),
     }
 }
