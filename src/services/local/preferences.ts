@@ -1,3 +1,5 @@
+import attempt from 'lodash/attempt'
+import isError from 'lodash/isError'
 import { z } from 'zod'
 import type { KeyValueStore } from '../device/keyValueStore'
 import { cornersSchema, setSetupSchema } from '../validation'
@@ -30,8 +32,10 @@ export interface PreferenceRepository {
 }
 
 export function createPreferenceRepository(store: KeyValueStore): PreferenceRepository {
-    const load = async (): Promise<Preferences> =>
-        preferencesSchema.parse(JSON.parse((await store.getItem(STORAGE_KEY)) ?? '{}'))
+    async function load(): Promise<Preferences> {
+        const stored: unknown = attempt(JSON.parse, (await store.getItem(STORAGE_KEY)) ?? '{}')
+        return preferencesSchema.parse(isError(stored) ? {} : stored)
+    }
 
     return {
         load,

@@ -19,3 +19,13 @@ it('reads an invalid value as its default and keeps the valid ones', async () =>
         lastBackupAt: 1000,
     })
 })
+
+it('replaces stored text that is not JSON', async () => {
+    const store = new FakeKeyValueStore()
+    await store.setItem('preferences', '{"theme":"li')
+    const preferences = createPreferenceRepository(store)
+
+    await preferences.save({ theme: 'dark' })
+
+    expect(await preferences.load()).toMatchObject({ theme: 'dark' })
+})
