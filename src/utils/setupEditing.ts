@@ -115,11 +115,15 @@ export function assignPlayer(setup: SetSetup, slot: PlayerSlot, playerId: string
     const change = playsAlone
         ? { attackPlayerId: playerId, defensePlayerId: playerId }
         : { [slot.role]: playerId }
-    return mapSegments(traded, (segments, side) =>
+    const assigned = mapSegments(traded, (segments, side) =>
         segments.map((entry, index) =>
             side === slot.side && index === slot.segmentIndex ? { ...entry, ...change } : entry,
         ),
     )
+    // A switch that was added while the slot was empty still lacks the player.
+    return setup.format === '2v2'
+        ? setSwitchTimes(assigned, slot.side, listSwitchTimes(assigned.teams[slot.side]))
+        : assigned
 }
 
 export function addLeg(setup: SetSetup): SetSetup {

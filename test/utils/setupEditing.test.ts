@@ -44,6 +44,15 @@ describe('changeFormat', () => {
 })
 
 describe('assignPlayer', () => {
+    test('a partner who is chosen after a switch was added takes part in it', () => {
+        const switched = setSwitchTimes(changeFormat(singles, '2v2'), 'A', [5000])
+
+        expect(listLineups(assignPlayer(switched, DEFENSE_OF_A, 'cleo'), 'A')).toEqual([
+            ['ana', 'cleo'],
+            ['cleo', 'ana'],
+        ])
+    })
+
     test('a singles player takes both roles', () => {
         const setup = assignPlayer(EMPTY_SETUP, ATTACK_OF_A, 'ana')
         expect(listLineups(setup, 'A')).toEqual([['ana', 'ana']])
