@@ -79,7 +79,9 @@ it('keeps accents, commas and quotes in a name', async () => {
     expect(parseRows(setsText)[0]['Team A players']).toBe('Inès "Pin", Moreau')
 })
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])('keeps the name %j as text', async name => {
+const NAMES_READ_AS_VALUES = ['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1', '1/8', '3-1', '007']
+
+it.each(NAMES_READ_AS_VALUES)('keeps the name %j as text', async name => {
     const [setsText, possessionsText] = await exportSet(name)
 
     expect(parseRows(setsText)[0]['Team A players']).toBe(`'${name}`)

@@ -22,7 +22,7 @@ async function openDatabaseFixture(): Promise<TestApp> {
 
 async function restoreBackupFixture(): Promise<TestApp> {
     const app = await startTestApp()
-    await restoreBackup(app, parseBackup(readFixture('backup-v1.json').toString()))
+    await restoreBackup(app, await parseBackup(readFixture('backup-v1.json').toString()))
     return app
 }
 

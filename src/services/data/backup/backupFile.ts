@@ -1,14 +1,17 @@
+import type { ZodType } from 'zod'
+import type { SetRecord } from '@/types'
 import { AppError } from '../../appError'
+import { mapInBatches } from '../mapInBatches'
 import {
     BACKUP_FORMAT,
     BACKUP_VERSION,
-    type BackupFile,
     backupHeaderSchema,
+    backupRecordSchema,
     backupSchema,
 } from './backupSchema'
 import type { Library } from './library'
 import { decodePossession, encodePossession } from './possessionRow'
-import { validateLibrary } from './validateLibrary'
+import { validateLibrary, validateRecord } from './validateLibrary'
 
 /** The file is held in memory as one string. The limit is about 8,000 sets. */
 export const MAX_BACKUP_MEGABYTES = 100
@@ -50,8 +53,7 @@ function parseJson(text: string): unknown {
     }
 }
 
-function parseFile(text: string): BackupFile {
-    const json = parseJson(text)
+function assertSupported(json: unknown): void {
     const header = backupHeaderSchema.safeParse(json)
     if (!header.success) {
         throw new AppError('backupForeign', `the file lacks format=${BACKUP_FORMAT} or a version`)
@@ -59,22 +61,30 @@ function parseFile(text: string): BackupFile {
     if (header.data.version > BACKUP_VERSION) {
         throw new AppError('backupTooNew', `version=${header.data.version} > ${BACKUP_VERSION}`)
     }
-    const file = backupSchema.safeParse(json)
-    if (!file.success) {
-        const [{ path, message }] = file.error.issues
-        throw new AppError('backupDamaged', `${path.join('.')}: ${message}`)
-    }
-    return file.data
 }
 
-/** Throws an `AppError` whose code names the cause. */
-export function parseBackup(text: string): Backup {
-    const { createdAt, players, competitions, records: encodedRecords } = parseFile(text)
-    const records = encodedRecords.map(record => ({
-        ...record,
-        possessions: record.possessions.map(decodePossession),
-    }))
-    const backup = { createdAt, players, competitions, records }
-    validateLibrary(backup)
-    return backup
+function parseContent<Content>(schema: ZodType<Content>, json: unknown): Content {
+    const result = schema.safeParse(json)
+    if (!result.success) {
+        const [{ path, message }] = result.error.issues
+        throw new AppError('backupDamaged', `${path.join('.')}: ${message}`)
+    }
+    return result.data
+}
+
+function parseRecord(json: unknown): SetRecord {
+    const { set, goals, possessions } = parseContent(backupRecordSchema, json)
+    const record = { set, goals, possessions: possessions.map(decodePossession) }
+    validateRecord(record)
+    return record
+}
+
+/** Rejects with an `AppError` whose code names the cause. */
+export async function parseBackup(text: string): Promise<Backup> {
+    const json = parseJson(text)
+    assertSupported(json)
+    const { createdAt, players, competitions, records } = parseContent(backupSchema, json)
+    const library = { players, competitions, records: await mapInBatches(records, parseRecord) }
+    validateLibrary(library)
+    return { ...library, createdAt }
 }

@@ -54,12 +54,12 @@ export const backupSchema = backupHeaderSchema.extend({
     createdAt: timestampSchema,
     players: z.array(playerSchema),
     competitions: z.array(competitionSchema),
-    records: z.array(
-        z.object({
-            set: doneSetSchema,
-            goals: z.array(goalSchema),
-            possessions: z.array(possessionRowSchema),
-        }),
-    ),
+    /** Each is checked with `backupRecordSchema`. */
+    records: z.array(z.unknown()),
 })
-export type BackupFile = z.infer<typeof backupSchema>
+
+export const backupRecordSchema = z.object({
+    set: doneSetSchema,
+    goals: z.array(goalSchema),
+    possessions: z.array(possessionRowSchema),
+})

@@ -19,7 +19,7 @@ export function pickBackup(context: AppContext): Promise<BackupPreview | null> {
             const result = await picker.pickDocument()
             if (result.status === 'cancelled') return null
             assertBackupSize(result.sizeBytes)
-            const backup = parseBackup(await files.readText(result.path))
+            const backup = await parseBackup(await files.readText(result.path))
             return { backup, additions: countLibrary(await selectAdditions(context, backup)) }
         } catch (error) {
             throw error instanceof AppError ? error : new AppError('backupUnreadable', `${error}`)

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy'
 import type { AppContext } from '../appContext'
+import { mapInBatches } from '../mapInBatches'
 import { prepareSaveRecord } from '../sets/prepareSaveRecord'
 import { countLibrary, type Library, type LibraryCounts } from './library'
 import { selectAdditions } from './selectAdditions'
@@ -13,7 +14,9 @@ export function restoreBackup(context: AppContext, library: Library): Promise<Li
         await commit([
             ...additions.players.map(players.prepareSave),
             ...parentsFirst.map(competitions.prepareSave),
-            ...additions.records.map(record => prepareSaveRecord(context, record)),
+            ...(await mapInBatches(additions.records, record =>
+                prepareSaveRecord(context, record),
+            )),
         ])
         return countLibrary(additions)
     })

@@ -15,7 +15,8 @@ function collectUniqueIds(entities: { id: string }[], listName: string): Set<str
     return ids
 }
 
-function validateRecord({ set, possessions, goals }: SetRecord): void {
+/** Checks a set's events against each other and its score. */
+export function validateRecord({ set, possessions, goals }: SetRecord): void {
     const possessionIds = collectUniqueIds(possessions, `possessions of set ${set.id}`)
     collectUniqueIds(goals, `goals of set ${set.id}`)
     for (const { id, state, possessionId } of goals) {
@@ -32,7 +33,7 @@ function validateRecord({ set, possessions, goals }: SetRecord): void {
     )
 }
 
-/** Checks ids and references. A lineup may name a missing player, who has been deleted. */
+/** Checks ids and references between records. A lineup may name a deleted player. */
 export function validateLibrary({ players, competitions, records }: Library): void {
     const sets = records.map(record => record.set)
     collectUniqueIds(players, 'players')
@@ -44,5 +45,4 @@ export function validateLibrary({ players, competitions, records }: Library): vo
         assertIntact(id === null || kinds.get(id) === kind, `no ${kind} has id=${id}`)
     competitions.forEach(competition => assertKind(competition.parentId, 'tournament'))
     sets.forEach(set => assertKind(set.competitionId, 'match'))
-    records.forEach(validateRecord)
 }

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs'
 import type { Library } from '../backup/library'
 import { deriveSetStatistics, type SetStatistics } from '@/statistics'
-import type { GameSet } from '@/types'
+import type { GameSet, SetRecord } from '@/types'
 import { createPlayerNames, type PlayerNames } from '@/utils/playerNames'
 
 /** A set with the names and figures that both CSV files need. */
@@ -15,11 +15,14 @@ export interface ExportedSet {
     names: PlayerNames
 }
 
-export function listExportedSets({ players, competitions, records }: Library): ExportedSet[] {
+export function createSetExporter({
+    players,
+    competitions,
+}: Library): (record: SetRecord) => ExportedSet {
     const names = createPlayerNames(players)
     const competitionsById = new Map(competitions.map(entry => [entry.id, entry]))
 
-    return records.map(record => {
+    return record => {
         const { set } = record
         const match = competitionsById.get(set.competitionId ?? '')
         return {
@@ -30,5 +33,5 @@ export function listExportedSets({ players, competitions, records }: Library): E
             tournamentName: competitionsById.get(match?.parentId ?? '')?.name ?? null,
             names,
         }
-    })
+    }
 }

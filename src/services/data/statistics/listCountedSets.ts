@@ -1,20 +1,13 @@
+import { deriveSetStatistics, type IntervalStatistics } from '@/statistics'
+import type { Write } from '../../local/database'
 import type { SetFilter } from '../../local/repositories/setFilter'
 import type { SetSummary } from '../../local/repositories/setRepository'
 import type { AppContext } from '../appContext'
 import { attemptOptionalStep } from '../attemptOptionalStep'
 import { requireSet } from '../sets/requireSet'
-import { deriveSetStatistics, type IntervalStatistics } from '@/statistics'
 
 export interface CountedSet extends SetSummary {
     intervals: IntervalStatistics[]
-}
-
-async function rebuildIntervals(context: AppContext, setId: string): Promise<IntervalStatistics[]> {
-    const { events, statistics, commit } = context.repositories
-    const set = await requireSet(context, setId)
-    const derived = deriveSetStatistics({ set, ...(await events.load(setId)) })
-    await attemptOptionalStep(() => commit([statistics.prepareSave(setId, derived)]))
-    return derived.intervals
 }
 
 /** Returns the done sets with their cached counts, oldest first. Outdated counts are rebuilt. */
@@ -22,16 +15,26 @@ export function listCountedSets(
     context: AppContext,
     filter: Omit<SetFilter, 'status'>,
 ): Promise<CountedSet[]> {
-    const { sets, statistics } = context.repositories
+    const { sets, events, statistics, commit } = context.repositories
+    const cacheWrites: Write[] = []
+
+    async function rebuildIntervals(setId: string): Promise<IntervalStatistics[]> {
+        const set = await requireSet(context, setId)
+        const derived = deriveSetStatistics({ set, ...(await events.load(setId)) })
+        cacheWrites.push(statistics.prepareSave(setId, derived))
+        return derived.intervals
+    }
+
     return context.runExclusive(async () => {
         const summaries = await sets.listSummaries({ ...filter, status: 'done' })
         const cachedIntervals = await statistics.listIntervals(filter)
         const countedSets: CountedSet[] = []
         for (const summary of summaries) {
             const intervals =
-                cachedIntervals.get(summary.id) ?? (await rebuildIntervals(context, summary.id))
+                cachedIntervals.get(summary.id) ?? (await rebuildIntervals(summary.id))
             countedSets.push(Object.assign(summary, { intervals }))
         }
+        if (cacheWrites.length > 0) await attemptOptionalStep(() => commit(cacheWrites))
         return countedSets
     })
 }

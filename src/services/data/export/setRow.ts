@@ -1,10 +1,10 @@
 import type { ExportedSet } from './exportedSet'
-import { type CsvCell, formatCsv } from './formatCsv'
+import type { CsvCell } from './formatCsv'
 import { getConversion, type RodStats } from '@/statistics'
 import { RODS, type Side, SIDES } from '@/types'
 import { COLOR_LABELS, FORMAT_LABELS } from '@/utils/labels'
 
-const SET_HEADER = ['Set ID', 'Date', 'Tournament', 'Match', 'Format', 'Duration (s)']
+const OCCASION_HEADER = ['Set ID', 'Date', 'Tournament', 'Match', 'Format', 'Duration (s)']
 const TEAM_HEADER = ['players', 'color', 'goals']
 
 const ROD_STAT_COLUMNS: Record<string, (stats: RodStats) => CsvCell> = {
@@ -42,18 +42,23 @@ function repeatForSides(header: string[]): string[] {
     return SIDES.flatMap(side => header.map(name => `Team ${side} ${name}`))
 }
 
-/** One row a set. The statistics of a set without tracking are empty. */
-export function formatSetsCsv(exportedSets: ExportedSet[]): string {
-    const rows = exportedSets.map(exported => [
-        exported.set.id,
-        exported.date,
-        exported.tournamentName,
-        exported.matchName,
-        FORMAT_LABELS[exported.set.format],
-        Math.round((exported.set.endMs - exported.set.startMs) / 1000),
+export const SETS_HEADER = [
+    ...OCCASION_HEADER,
+    ...repeatForSides(TEAM_HEADER),
+    ...repeatForSides(STATISTICS_HEADER),
+]
+
+/** The statistics of a set without tracking are empty. */
+export function buildSetRow(exported: ExportedSet): CsvCell[] {
+    const { set, date, tournamentName, matchName } = exported
+    return [
+        set.id,
+        date,
+        tournamentName,
+        matchName,
+        FORMAT_LABELS[set.format],
+        Math.round((set.endMs - set.startMs) / 1000),
         ...SIDES.flatMap(side => listTeamCells(exported, side)),
         ...SIDES.flatMap(side => listStatisticsCells(exported, side)),
-    ])
-    const header = [...SET_HEADER, ...[TEAM_HEADER, STATISTICS_HEADER].flatMap(repeatForSides)]
-    return formatCsv(header, rows)
+    ]
 }

@@ -1,5 +1,5 @@
 import type { ExportedSet } from './exportedSet'
-import { type CsvCell, formatCsv } from './formatCsv'
+import type { CsvCell } from './formatCsv'
 import {
     type DerivedPossession,
     findIntervalIndex,
@@ -15,7 +15,7 @@ import {
 } from '@/types'
 import { ROD_LABELS } from '@/utils/labels'
 
-const HEADER = [
+export const POSSESSIONS_HEADER = [
     'Set ID',
     'Date',
     'Rally',
@@ -70,9 +70,6 @@ function buildRow(exported: ExportedSet, possession: DerivedPossession): CsvCell
 }
 
 /** One row a counted possession. x runs from team A's goal line. */
-export function formatPossessionsCsv(exportedSets: ExportedSet[]): string {
-    const rows = exportedSets.flatMap(exported =>
-        exported.statistics.possessions.map(possession => buildRow(exported, possession)),
-    )
-    return formatCsv(HEADER, rows)
+export function buildPossessionRows(exported: ExportedSet): CsvCell[][] {
+    return exported.statistics.possessions.map(possession => buildRow(exported, possession))
 }
