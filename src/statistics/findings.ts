@@ -101,11 +101,6 @@ export function isSmallSample({ total }: Pick<Rate, 'total'>): boolean {
     return total < MIN_FINDING_SAMPLE_COUNT
 }
 
-/** Whether `rate` exceeds `referenceRatio` by enough to support a finding. */
-export function isClearlyAbove(rate: Rate, referenceRatio: number): boolean {
-    return isSupported(testAbove(rate, referenceRatio))
-}
-
 /** Tests `getRate` against the opponent, and against the reference when neither team is ahead. */
 function testLevel(
     counts: Counts,

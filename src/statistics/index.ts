@@ -1,5 +1,6 @@
 export * from './competitions/matchResult'
 export * from './competitions/standings'
+export * from './counts/cachedIntervals'
 export type { IntervalStatistics } from './counts/countIntervals'
 export { getRodCounts, poolCounts } from './counts/pooling'
 export { WALL_MARGIN_MM } from './counts/releaseGeometry'

@@ -9,7 +9,7 @@ import {
     sqliteTable,
     text,
 } from 'drizzle-orm/sqlite-core'
-import type { IntervalStatistics, RodStats } from '@/statistics'
+import type { CachedInterval, RodStats } from '@/statistics'
 import {
     type BallHint,
     type BySide,
@@ -168,5 +168,5 @@ export const setStatistics = sqliteTable('set_statistics', {
     setId: text('set_id').primaryKey().references(referenceSet, CASCADE),
     version: integer('version').notNull(),
     rodStats: text('rod_stats', { mode: 'json' }).$type<BySide<RodStats>>().notNull(),
-    intervals: text('intervals', { mode: 'json' }).$type<IntervalStatistics[]>().notNull(),
+    intervals: text('intervals', { mode: 'json' }).$type<CachedInterval[]>().notNull(),
 })

@@ -2,7 +2,7 @@ import type { ByRod } from '@/types'
 import type { BallOrigin } from '../events/types'
 
 /** Raise it with any change to `Counts` or to a definition, so that cached counts are rebuilt. */
-export const STATISTICS_VERSION = 1
+export const STATISTICS_VERSION = 2
 
 /** The attacker holds the midfield and attack rods, the defender the goalie and defense rods. */
 export const ROLES = ['attack', 'defense'] as const

@@ -6,9 +6,9 @@ import {
     type Side,
     type TeamSlot,
 } from '@/types'
-import type { IntervalStatistics } from '../counts/countIntervals'
+import { decodeCounts, decodeTeamCounts, type CachedInterval } from '../counts/cachedIntervals'
 import { poolCounts } from '../counts/pooling'
-import type { ByRole, Counts } from '../counts/types'
+import type { Counts } from '../counts/types'
 import { getIntervalLineup } from '../lineups'
 
 /** The goals of a player's team and of the opposing team. */
@@ -42,18 +42,21 @@ export interface SetWithIntervals extends Pick<
     GameSet,
     'id' | 'recordedAt' | 'format' | 'teams' | 'score'
 > {
-    intervals: readonly IntervalStatistics[]
+    intervals: readonly CachedInterval[]
 }
 
 function hasPlayer(lineup: Lineup, playerId: string): boolean {
     return lineup.attackPlayerId === playerId || lineup.defensePlayerId === playerId
 }
 
-function selectHeldRods(counts: ByRole<Counts>, lineup: Lineup, playerId: string): Counts {
-    if (lineup.attackPlayerId === lineup.defensePlayerId) {
-        return { ...counts.attack, ...counts.defense }
-    }
-    return lineup.attackPlayerId === playerId ? counts.attack : counts.defense
+function decodeHeldRods(
+    interval: CachedInterval,
+    side: Side,
+    lineup: Lineup,
+    playerId: string,
+): Counts {
+    if (lineup.attackPlayerId === lineup.defensePlayerId) return decodeTeamCounts(interval, side)
+    return decodeCounts(interval, side, lineup.attackPlayerId === playerId ? 'attack' : 'defense')
 }
 
 function getGoalBalance(score: GameSet['score'], side: Side): GoalBalance {
@@ -79,7 +82,7 @@ export function createPlayerSet(set: SetWithIntervals, playerId: string): Player
                         ? [attackPlayerId]
                         : [attackPlayerId, defensePlayerId],
                 goals: getGoalBalance(interval.score, side),
-                counts: selectHeldRods(interval.counts[side], lineup, playerId),
+                counts: decodeHeldRods(interval, side, lineup, playerId),
             })
         }
     }

@@ -2,7 +2,7 @@ import { getLeadStrength, isSmallSample } from '../findings'
 import type { Rate } from '../summaries/rates'
 
 /** In standard errors. Chance exceeds it, in either direction, about one time in ten. */
-const MIN_CHANGE_STRENGTH = 1.64
+export const MIN_DIFFERENCE_STRENGTH = 1.64
 
 export interface RateChange {
     /** The difference of the two rounded percentages, so that it matches the figures shown. */
@@ -20,6 +20,6 @@ export function compareRates(rate: Rate, baseline: Rate): RateChange | null {
     if (isSmallSample(rate) || isSmallSample(baseline)) return null
     const points = getPercentage(rate) - getPercentage(baseline)
     const strength = getLeadStrength(rate, baseline)
-    if (Math.abs(strength) < MIN_CHANGE_STRENGTH) return { points, direction: 'unclear' }
+    if (Math.abs(strength) < MIN_DIFFERENCE_STRENGTH) return { points, direction: 'unclear' }
     return { points, direction: strength > 0 ? 'up' : 'down' }
 }

@@ -9,7 +9,7 @@ import {
 import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
 import { updateSet } from '@/services/data/sets/updateSet'
 import { listCountedSets } from '@/services/data/statistics/listCountedSets'
-import { deriveSetStatistics } from '@/statistics'
+import { deriveSetStatistics, encodeInterval } from '@/statistics'
 
 let app: TestApp
 let setId: string
@@ -21,7 +21,9 @@ beforeEach(async () => {
 
 async function expectCacheToBeCurrent(): Promise<void> {
     const { intervals } = deriveSetStatistics(await loadSetDetail(app, setId))
-    expect((await app.repositories.statistics.listIntervals({})).get(setId)).toEqual(intervals)
+    expect((await app.repositories.statistics.listIntervals({})).get(setId)).toEqual(
+        intervals.map(encodeInterval),
+    )
 }
 
 it('is written when the review is finished', async () => {

@@ -1,4 +1,4 @@
-import { deriveSetStatistics } from '@/statistics'
+import { deriveSetStatistics, encodeInterval } from '@/statistics'
 import { createPlayerSet, type PlayerSet } from '@/statistics/profile'
 import type { GameSet, LineupSegment, SetRecord, Side } from '@/types'
 import { buildTeams } from '../../factories'
@@ -55,6 +55,9 @@ export function buildRelay(
 export function buildPlayerSets(playerId: string, ...records: SetRecord[]): PlayerSet[] {
     return records.map(record => {
         const { score, intervals } = deriveSetStatistics(record)
-        return createPlayerSet({ ...record.set, score, intervals }, playerId)
+        return createPlayerSet(
+            { ...record.set, score, intervals: intervals.map(encodeInterval) },
+            playerId,
+        )
     })
 }

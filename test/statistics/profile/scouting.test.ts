@@ -28,6 +28,12 @@ it('names the route that most passes take', () => {
     expect(buildScouting(counts).passes.favorite).toBe('wall')
 })
 
+it('names a moderate preference on a large sample', () => {
+    const counts = buildCounts('midfield', { wallPasses: 40, lanePasses: 60 })
+
+    expect(buildScouting(counts).passes.favorite).toBe('lane')
+})
+
 it('names no route on a narrow majority', () => {
     const counts = buildCounts('midfield', { wallPasses: 11, lanePasses: 9 })
 

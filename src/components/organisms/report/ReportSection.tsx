@@ -6,6 +6,7 @@ import { useLayout } from '@/hooks/useLayout'
 import { summarizeTempo, TEMPO_SCOPES, type TempoScope } from '@/statistics'
 import { SPACING } from '@/theme'
 import { RemarksCard } from './cards/RemarksCard'
+import { TempoCard } from './cards/TempoCard'
 import { CardStack } from './CardStack'
 import { PaneRow } from './PaneRow'
 import type { ReportFilters, ReportSubject, ReportSubjects } from './reportSubject'
@@ -37,7 +38,8 @@ function getInitialScope(subjects: ReportSubjects): TempoScope {
 /** The cards of one section, without scrolling. With two panes, each team takes one. */
 export function ReportSection({ section, subjects }: ReportSectionProps): JSX.Element {
     const { cards, listRemarks, requiredRod } = SECTIONS[section]
-    const hasTeamPanes = useLayout().hasPanes && subjects.length > 1
+    const { hasPanes } = useLayout()
+    const hasTeamPanes = hasPanes && subjects.length > 1
     const remarksByPane = useMemo(() => {
         const panes = hasTeamPanes ? subjects.map(subject => [subject]) : [subjects]
         return panes.map(shown => listRemarks?.(subjects, shown) ?? [])
@@ -55,6 +57,19 @@ export function ReportSection({ section, subjects }: ReportSectionProps): JSX.El
     if (requiredRod && !subjects.some(({ counts }) => counts[requiredRod])) {
         const message = `No tracked set was played on the ${requiredRod} rod.`
         return <Notice icon="information-outline" tone="muted" message={message} />
+    }
+
+    // One subject's single card would leave a pane empty, so every scope gets a card.
+    if (section === 'tempo' && hasPanes && !hasTeamPanes) {
+        const scopeCards = TEMPO_SCOPES.map(tempoScope => (
+            <TempoCard
+                subjects={subjects}
+                allSubjects={subjects}
+                filters={{ ...filters, tempoScope }}
+                onFiltersChange={changeFilters}
+            />
+        ))
+        return <CardStack cards={scopeCards} />
     }
 
     const slots: CardSlot[] = cards.map(({ Card, isPerSubject }) => ({

@@ -6,7 +6,7 @@ import { listCountedSets } from '../statistics/listCountedSets'
 import {
     computeMatchResult,
     poolCounts,
-    poolTeamCounts,
+    decodeTeamCounts,
     type Counts,
     type MatchResult,
     type TeamPair,
@@ -34,8 +34,10 @@ async function poolMatchCounts(
     const intervalsBySetId = new Map(countedSets.map(set => [set.id, set.intervals]))
     const poolTeam = (teamIndex: number): Counts =>
         poolCounts(
-            sets.map(({ id }, setIndex) =>
-                poolTeamCounts(intervalsBySetId.get(id) ?? [], sides[setIndex][teamIndex]),
+            sets.flatMap(({ id }, setIndex) =>
+                (intervalsBySetId.get(id) ?? []).map(interval =>
+                    decodeTeamCounts(interval, sides[setIndex][teamIndex]),
+                ),
             ),
         )
     return [poolTeam(0), poolTeam(1)]

@@ -1,4 +1,4 @@
-import { deriveSetStatistics, type IntervalStatistics } from '@/statistics'
+import { deriveSetStatistics, encodeInterval, type CachedInterval } from '@/statistics'
 import type { Write } from '../../local/database'
 import type { SetFilter } from '../../local/repositories/setFilter'
 import type { SetSummary } from '../../local/repositories/setRepository'
@@ -7,7 +7,7 @@ import { attemptOptionalStep } from '../attemptOptionalStep'
 import { requireSet } from '../sets/requireSet'
 
 export interface CountedSet extends SetSummary {
-    intervals: IntervalStatistics[]
+    intervals: CachedInterval[]
 }
 
 /** Returns the done sets with their cached counts, oldest first. Outdated counts are rebuilt. */
@@ -18,11 +18,11 @@ export function listCountedSets(
     const { sets, events, statistics, commit } = context.repositories
     const cacheWrites: Write[] = []
 
-    async function rebuildIntervals(setId: string): Promise<IntervalStatistics[]> {
+    async function rebuildIntervals(setId: string): Promise<CachedInterval[]> {
         const set = await requireSet(context, setId)
         const derived = deriveSetStatistics({ set, ...(await events.load(setId)) })
         cacheWrites.push(statistics.prepareSave(setId, derived))
-        return derived.intervals
+        return derived.intervals.map(encodeInterval)
     }
 
     return context.runExclusive(async () => {

@@ -2,11 +2,16 @@ import { and, eq } from 'drizzle-orm'
 import { createUpsert, type Database, type Write } from '../database'
 import { sets, setStatistics } from '../schema'
 import { buildSetCondition, type SetFilter } from './setFilter'
-import { type IntervalStatistics, type SetStatistics, STATISTICS_VERSION } from '@/statistics'
+import {
+    type CachedInterval,
+    encodeInterval,
+    type SetStatistics,
+    STATISTICS_VERSION,
+} from '@/statistics'
 
 export interface StatisticsRepository {
     /** By set id. An entry that another `STATISTICS_VERSION` wrote is left out. */
-    listIntervals(filter: SetFilter): Promise<Map<string, IntervalStatistics[]>>
+    listIntervals(filter: SetFilter): Promise<Map<string, CachedInterval[]>>
     prepareSave(setId: string, statistics: SetStatistics): Write
 }
 
@@ -25,6 +30,11 @@ export function createStatisticsRepository(database: Database): StatisticsReposi
             return new Map(rows.map(row => [row.setId, row.intervals]))
         },
         prepareSave: (setId, { rodStats, intervals }) =>
-            prepareUpsert({ setId, version: STATISTICS_VERSION, rodStats, intervals }),
+            prepareUpsert({
+                setId,
+                version: STATISTICS_VERSION,
+                rodStats,
+                intervals: intervals.map(encodeInterval),
+            }),
     }
 }

@@ -58,7 +58,7 @@ export function PlayerProfile({ player, sets }: PlayerProfileProps): JSX.Element
                     icon="filter-outline"
                     iconTone="muted"
                     title="No sets match"
-                    message={`${player.name} has no finished set in “${describeFilter(filter)}”.`}
+                    message={`Nothing was played with this filter:\n${describeFilter(filter)}`}
                 >
                     <Button
                         label="Show all sets"

@@ -48,7 +48,7 @@ export function RosterCard({ entry }: RosterCardProps): JSX.Element {
                         <AppText variant="figureSmall" align="center">
                             {results.won}
                             <AppText variant="caption" tone="muted">
-                                {'\u200aW '}
+                                {'\u200aW\u2002'}
                             </AppText>
                             {results.lost}
                             <AppText variant="caption" tone="muted">
