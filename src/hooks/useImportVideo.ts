@@ -20,7 +20,8 @@ export function useImportVideo(): VideoImport {
     const [error, setError] = useState<unknown>(null)
     const action = useAction(async (setup: SetSetup) => {
         const set = await importVideo(setup).unwrap()
-        if (set) navigation.dispatch(replaceSetupWithCalibration(set.id))
+        // A long copy lets the user move on, perhaps to filming, which must not be interrupted.
+        if (set && navigation.isFocused()) navigation.dispatch(replaceSetupWithCalibration(set.id))
     }, setError)
     return {
         importVideo: action.run,

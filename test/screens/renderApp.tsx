@@ -18,7 +18,7 @@ export async function pressRadio(name: ButtonName): Promise<void> {
 }
 
 /** Starts the whole app on the services of a test app. */
-export async function renderApp({ services }: TestApp): Promise<void> {
+export async function renderApp({ services }: Pick<TestApp, 'services'>): Promise<void> {
     // The store's cache timers would outlive the test, and a busy machine would hit the timeouts.
     jest.useFakeTimers()
     await render(<App services={services} />)

@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet, type ViewProps } from 'react-native'
+import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native'
 import { RADIUS, SPACING, TOUCH_TARGET, useTheme } from '@/theme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
@@ -12,6 +12,8 @@ export interface ButtonProps {
     icon?: IconName
     isDestructive?: boolean
     isDisabled?: boolean
+    /** Its action is running: a spinner replaces the icon, and presses are ignored. */
+    isBusy?: boolean
     /** Less padding, for a button inside a row or card. */
     isCompact?: boolean
     accessibilityLabel?: string
@@ -25,6 +27,7 @@ export function Button({
     icon,
     isDestructive = false,
     isDisabled = false,
+    isBusy = false,
     isCompact = false,
     accessibilityLabel,
     style,
@@ -37,7 +40,8 @@ export function Button({
     return (
         <Touchable
             aria-label={accessibilityLabel ?? label}
-            disabled={isDisabled}
+            aria-busy={isBusy}
+            disabled={isDisabled || isBusy}
             onPress={onPress}
             style={[
                 styles.button,
@@ -47,7 +51,8 @@ export function Button({
                 style,
             ]}
         >
-            {icon && <Icon name={icon} size={20} color={labelColor} />}
+            {isBusy && <ActivityIndicator aria-hidden color={labelColor} />}
+            {icon && !isBusy && <Icon name={icon} size={20} color={labelColor} />}
             <AppText variant="button" color={labelColor} align="center" style={styles.label}>
                 {label}
             </AppText>

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop'
 import type { JSX, ReactNode } from 'react'
 import { Button } from '@/components/atoms/Button'
 import { Dialog } from './Dialog'
@@ -8,6 +9,8 @@ export interface ConfirmDialogProps {
     confirmLabel: string
     cancelLabel?: string
     isDestructive?: boolean
+    /** The confirmed action is running, and it is too late to cancel. */
+    isBusy?: boolean
     onConfirm: () => void
     onCancel: () => void
     children?: ReactNode
@@ -17,6 +20,7 @@ export function ConfirmDialog({
     confirmLabel,
     cancelLabel = 'Cancel',
     isDestructive,
+    isBusy = false,
     onConfirm,
     onCancel,
     ...dialogProps
@@ -24,13 +28,19 @@ export function ConfirmDialog({
     return (
         <Dialog
             {...dialogProps}
-            onDismiss={onCancel}
+            onDismiss={isBusy ? noop : onCancel}
             actions={
                 <>
-                    <Button label={cancelLabel} variant="text" onPress={onCancel} />
+                    <Button
+                        label={cancelLabel}
+                        variant="text"
+                        isDisabled={isBusy}
+                        onPress={onCancel}
+                    />
                     <Button
                         label={confirmLabel}
                         isDestructive={isDestructive}
+                        isBusy={isBusy}
                         onPress={onConfirm}
                     />
                 </>

@@ -4,7 +4,7 @@ import { z } from 'zod'
 import type { KeyValueStore } from '../device/keyValueStore'
 import { cornersSchema, setSetupSchema } from '../validation'
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const
+const THEME_PREFERENCES = ['system', 'light', 'dark'] as const
 export type ThemePreference = (typeof THEME_PREFERENCES)[number]
 
 const STORAGE_KEY = 'preferences'

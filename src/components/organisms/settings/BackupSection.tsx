@@ -58,7 +58,8 @@ export function BackupSection({ summary }: BackupSectionProps): JSX.Element {
             <Button
                 label={backUp.isRunning ? 'Backing up…' : 'Back up now'}
                 icon="tray-arrow-up"
-                isDisabled={isEmpty || backUp.isRunning}
+                isDisabled={isEmpty}
+                isBusy={backUp.isRunning}
                 onPress={() => backUp.run()}
             />
             <RestoreButton />

@@ -1,4 +1,5 @@
 import type { JSX } from 'react'
+import { ActivityIndicator } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Divider } from '@/components/atoms/Divider'
 import { ListRow } from '@/components/molecules/ListRow'
@@ -6,6 +7,7 @@ import { useAction } from '@/hooks/useAction'
 import { useToggle } from '@/hooks/useToggle'
 import type { StorageSummary } from '@/services/data/storage/loadStorageSummary'
 import { useShareCsvMutation } from '@/store'
+import { useTheme } from '@/theme'
 import { formatBytes, formatCount } from '@/utils/formatNumber'
 import { DeleteAllDialog } from './DeleteAllDialog'
 import { SettingsSection } from './SettingsSection'
@@ -20,6 +22,7 @@ function describeVideos({ videoCount, freeBytes }: StorageSummary): string {
 }
 
 export function DataSection({ summary }: DataSectionProps): JSX.Element {
+    const { colors } = useTheme()
     const deleteDialog = useToggle()
     const [shareCsv] = useShareCsvMutation()
     const exportCsv = useAction(() => shareCsv().unwrap())
@@ -40,7 +43,8 @@ export function DataSection({ summary }: DataSectionProps): JSX.Element {
                 icon="file-table-outline"
                 title={exportCsv.isRunning ? 'Exporting…' : 'Export for a spreadsheet'}
                 subtitle={canExport ? 'Sets and possessions as CSV files' : 'Finish a set first'}
-                onPress={canExport ? () => exportCsv.run() : undefined}
+                trailing={exportCsv.isRunning && <ActivityIndicator color={colors.accent} />}
+                onPress={canExport ? exportCsv.run : undefined}
             />
             <Divider />
             <ListRow

@@ -45,7 +45,8 @@ export function DeleteAllDialog({ summary, onClose }: DeleteAllDialogProps): JSX
             message="This removes everything that Fivebar keeps on this phone, your settings too. Your photo library is not touched."
             confirmLabel="Delete all"
             isDestructive
-            onConfirm={() => deleteAll.run()}
+            isBusy={deleteAll.isRunning}
+            onConfirm={deleteAll.run}
             onCancel={onClose}
         >
             {items.some(item => item.count > 0) && (

@@ -13,7 +13,7 @@ export function RestoreButton(): JSX.Element {
                 label={isLoading ? 'Opening…' : 'Restore a backup'}
                 icon="tray-arrow-down"
                 variant="outlined"
-                isDisabled={isLoading}
+                isBusy={isLoading}
                 onPress={() => pickBackup()}
             />
             {preview && <RestoreDialog preview={preview} onClose={reset} />}

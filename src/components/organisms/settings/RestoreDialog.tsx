@@ -40,7 +40,8 @@ export function RestoreDialog({ preview, onClose }: RestoreDialogProps): JSX.Ele
             title="Restore this backup?"
             message={`Nothing on this phone is changed or removed. The backup from ${date} adds:`}
             confirmLabel={restore.isRunning ? 'Restoring…' : 'Restore'}
-            onConfirm={() => restore.run()}
+            isBusy={restore.isRunning}
+            onConfirm={restore.run}
             onCancel={onClose}
         >
             <CountList

@@ -70,7 +70,7 @@ export function NewSetForm({ initialSetup, orphanedFileName }: NewSetFormProps):
                         label={videoImport.isImporting ? 'Importing…' : 'Import video'}
                         variant="outlined"
                         isCompact
-                        isDisabled={videoImport.isImporting}
+                        isBusy={videoImport.isImporting}
                         onPress={() => form.submit(videoImport.importVideo)}
                     />
                     <Button

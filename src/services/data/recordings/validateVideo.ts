@@ -4,9 +4,9 @@ import type { VideoInfo } from '../../device/ballTracker'
 export const MIN_VIDEO_DURATION_MS = 20_000
 export const MAX_VIDEO_DURATION_MS = 2 * 60 * 60_000
 /** The rule is 30 fps, and phones record it as 29.97. */
-export const MIN_VIDEO_FPS = 29
+const MIN_VIDEO_FPS = 29
 /** DCI 4K, in either orientation. */
-export const MAX_VIDEO_PIXEL_COUNT = 4096 * 2304
+const MAX_VIDEO_PIXEL_COUNT = 4096 * 2304
 
 export function validateVideo({ durationMs, fps, widthPx, heightPx }: VideoInfo): void {
     if (durationMs < MIN_VIDEO_DURATION_MS) {
