@@ -1,6 +1,6 @@
 import { deviation, mean, sum } from 'd3-array'
 
-/** Moved figures and players leave the correlation above this; a moved camera does not. */
+/** A camera moved by 2% of the frame falls below this. So may new lighting, which is harmless. */
 const MIN_CORRELATION = 0.9
 
 function standardizeValues(values: readonly number[]): number[] {
