@@ -1,9 +1,9 @@
-import { getButton, openSampleSet } from '../support/review'
+import { ANALYSIS_TIMEOUT_MS, getButton, openSampleSet } from '../support/review'
 import { expect, scene } from '../support/scene'
 
 scene('analysis in progress', async ({ app, page, capture }) => {
     await openSampleSet(app, 'analyzing', { loopCount: 2 })
-    await expect(page.getByText(/^[3-9]\d%$/)).toBeVisible({ timeout: 120_000 })
+    await expect(page.getByText(/^[3-9]\d%$/)).toBeVisible({ timeout: ANALYSIS_TIMEOUT_MS })
     // Pausing holds the progress still while every size is captured.
     await app.updateDevice({ isForeground: false })
     await capture('analysis-paused')

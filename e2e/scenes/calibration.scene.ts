@@ -1,4 +1,6 @@
 import {
+    ANALYSIS_TIMEOUT_MS,
+    analyzeSet,
     chooseMenuItem,
     dragBy,
     getButton,
@@ -6,12 +8,15 @@ import {
     openSampleSet,
     restartAndOpenSet,
     scrubTo,
+    startDrag,
 } from '../support/review'
 import { expect, scene } from '../support/scene'
+import { enterFirstSingles } from '../support/setupForm'
+import { createSampleVariant } from '../support/videos'
 
 scene('calibration', async ({ app, page, capture }) => {
     await openSampleSet(app, 'calibrating')
-    await expect(getButton(page, 'Analyze')).toBeEnabled({ timeout: 120_000 })
+    await expect(getButton(page, 'Analyze')).toBeEnabled({ timeout: ANALYSIS_TIMEOUT_MS })
     await capture('calibration')
     await scrubTo(page, 0.2)
     await getButton(page, 'Start here').click()
@@ -30,4 +35,27 @@ scene('calibration without its video', async ({ app, page, capture }) => {
     await restartAndOpenSet(app)
     await page.getByText('The video is missing').waitFor()
     await capture('calibration-missing-video')
+})
+
+scene('a video filmed upright', async ({ app, page, capture }) => {
+    const videoPath = createSampleVariant(21, [
+        '-vf',
+        'transpose=1',
+        '-r',
+        '30',
+        '-preset',
+        'ultrafast',
+    ])
+    await app.start()
+    await enterFirstSingles(page)
+    await app.pickFile(getButton(page, 'Import video'), videoPath)
+    await expect(getButton(page, 'Analyze')).toBeEnabled({ timeout: ANALYSIS_TIMEOUT_MS })
+    // A press without a move shows the magnifier and leaves the corner where it is.
+    await capture('calibration-magnifier', async () => {
+        await page.mouse.up()
+        await startDrag(getCornerHandle(page, 1), { x: 0, y: 0 })
+    })
+    await page.mouse.up()
+    await analyzeSet(page)
+    await capture('review-upright-video')
 })

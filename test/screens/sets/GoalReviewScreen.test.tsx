@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { saveGoal } from '@/services/data/review/saveGoal'
 import type { SetSetup } from '@/types'
 import { buildTeams } from '../../factories'
 import {
@@ -72,6 +73,18 @@ describe('decisions', () => {
 
         await expectScore('Red 1, Blue 1')
         expect(screen.getByText('0 of 2 checked')).toBeVisible()
+    })
+
+    test('recalibrating keeps a decision', async () => {
+        await openReview()
+        await pressButton('Reject goal at 00:35')
+
+        await pressButton('More actions')
+        await pressButton(/Recalibrate/)
+        await pressButton('Analyze')
+
+        await screen.findByText('1 of 2 checked', {}, { timeout: 5000 })
+        await expectScore('Red 1, Blue 0')
     })
 
     test('a failed write shows a message and leaves the goal pending', async () => {
@@ -239,6 +252,23 @@ describe('finishing', () => {
 
         expect(await screen.findByText('Did it end 1–1?')).toBeOnTheScreen()
         expect(screen.getByRole('button', { name: 'Finish' })).toBeEnabled()
+    })
+
+    test('a split suggestion that is still open is asked about', async () => {
+        const setId = await createConfirmedSet(app)
+        const [goal] = await app.repositories.events.listGoals(setId)
+        for (let index = 1; index <= 10; index++) {
+            await saveGoal(app, {
+                setId,
+                goal: { ...goal, id: `extra-${index}`, tMs: index * 3000 },
+            })
+        }
+        await openNewestSet(app)
+
+        await pressButton('Finish review')
+        await pressButton('Split into two sets')
+
+        expect(await screen.findByText('Did the teams change sides?')).toBeOnTheScreen()
     })
 
     test('a failed write keeps the video and the dialog', async () => {
