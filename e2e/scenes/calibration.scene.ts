@@ -50,6 +50,7 @@ scene('a video filmed upright', async ({ app, page, capture }) => {
     await enterFirstSingles(page)
     await app.pickFile(getButton(page, 'Import video'), videoPath)
     await expect(getButton(page, 'Analyze')).toBeEnabled({ timeout: ANALYSIS_TIMEOUT_MS })
+    await getButton(page, 'Swap goals').click()
     // A press without a move shows the magnifier and leaves the corner where it is.
     await capture('calibration-magnifier', async () => {
         await page.mouse.up()

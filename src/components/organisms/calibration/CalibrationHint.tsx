@@ -6,9 +6,9 @@ import type { CornerSource } from '@/hooks/calibration/useCornerDraft'
 
 const SOURCE_HINTS: Record<CornerSource, string> = {
     searching: 'Looking for the table…',
-    suggested: 'Drag each handle onto a corner of the playfield floor',
+    suggested: 'Drag the handles onto the floor’s corners, and check the goals',
     lastCalibration: 'Same view as last time. Check the corners and the goals',
-    edited: 'The dashed lines should follow the rods, in their teams’ colors',
+    edited: 'Dashes should follow the rods. Swap if the goals are wrong',
 }
 
 const PROBLEMS: Record<Exclude<CornerValidity, 'ok'>, string> = {

@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import type { CalibrationState } from '@/hooks/calibration/useCalibration'
 import { COLOR_LABELS } from '@/utils/labels'
 import type { Margins } from '../video/frameLayout'
-import { FrameEditor } from './FrameEditor'
+import { FrameEditor, HANDLE_MARGINS } from './FrameEditor'
 import { TableOutline } from './TableOutline'
 
 /** For each corner, the side whose goal line it ends. */
@@ -13,7 +13,10 @@ export interface CornerEditorProps {
     margins?: Margins
 }
 
-export function CornerEditor({ calibration, margins }: CornerEditorProps): JSX.Element {
+export function CornerEditor({
+    calibration,
+    margins = HANDLE_MARGINS,
+}: CornerEditorProps): JSX.Element {
     const { set, frame, aspectRatio, draft, handles, validity } = calibration
     return (
         <FrameEditor
@@ -33,6 +36,7 @@ export function CornerEditor({ calibration, margins }: CornerEditorProps): JSX.E
                     teams={set.teams}
                     frame={frameRect}
                     viewport={viewport}
+                    topMargin={margins.top}
                 />
             )}
         />

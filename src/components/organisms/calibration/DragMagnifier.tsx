@@ -21,6 +21,8 @@ export interface DragMagnifierProps {
     uri: string
     viewport: Size
     frame: FrameRect
+    /** The top of the viewport that the screen's hint may cover. */
+    minTop: number
     livePoints: SharedValue<readonly Point[]>
     activeIndex: SharedValue<number | null>
 }
@@ -30,6 +32,7 @@ export function DragMagnifier({
     uri,
     viewport,
     frame,
+    minTop,
     livePoints,
     activeIndex,
 }: DragMagnifierProps): JSX.Element {
@@ -41,7 +44,7 @@ export function DragMagnifier({
             opacity: activeIndex.get() === null ? 0 : 1,
             transform: [
                 { translateX: clamp(x + offsetX - SIZE / 2, 0, viewport.width - SIZE) },
-                { translateY: clamp(y + OFFSET.y - SIZE / 2, 0, viewport.height - SIZE) },
+                { translateY: clamp(y + OFFSET.y - SIZE / 2, minTop, viewport.height - SIZE) },
             ],
         }
     })

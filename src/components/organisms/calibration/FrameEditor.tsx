@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
 import type { DraggablePoints } from '@/hooks/calibration/usePointDrag'
 import { useMeasuredSize, type Size } from '@/hooks/useMeasuredSize'
-import { DARK_PALETTE, DARK_THEME, ThemeContext } from '@/theme'
+import { DARK_PALETTE, DARK_THEME, SPACING, ThemeContext } from '@/theme'
 import type { Point } from '@/types'
 import { fitFrameAndPoints, type FrameRect, type Margins } from '../video/frameLayout'
 import { videoStyles } from '../video/videoStyles'
@@ -65,7 +65,12 @@ export function FrameEditor({
                         />
                     ))}
                     {points.length > 0 && (
-                        <DragMagnifier uri={uri} viewport={viewport} {...dragProps} />
+                        <DragMagnifier
+                            uri={uri}
+                            minTop={margins.top - SPACING.lg}
+                            viewport={viewport}
+                            {...dragProps}
+                        />
                     )}
                 </ThemeContext>
             )}

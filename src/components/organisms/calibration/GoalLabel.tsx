@@ -18,10 +18,13 @@ export interface GoalLabelProps {
     goal: Point
     tableCenter: Point
     viewport: Size
+    /** The handles' margin at the top, most of which the screen's hint may cover. */
+    topMargin: number
 }
 
 /** Names a goal's team. It sits behind the goal line as far as the viewport allows. */
-export function GoalLabel({ color, goal, tableCenter, viewport }: GoalLabelProps): JSX.Element {
+export function GoalLabel(props: GoalLabelProps): JSX.Element {
+    const { color, goal, tableCenter, viewport, topMargin } = props
     const [{ width, height }, handleLayout] = useMeasuredSize()
     const angle = Math.atan2(goal.y - tableCenter.y, goal.x - tableCenter.x)
     const direction = { x: Math.cos(angle), y: Math.sin(angle) }
@@ -33,7 +36,8 @@ export function GoalLabel({ color, goal, tableCenter, viewport }: GoalLabelProps
     const centerY = goal.y + direction.y * (halfHeight + GAP)
     const position = {
         left: clamp(centerX, halfWidth, viewport.width - halfWidth) - width / 2,
-        top: clamp(centerY, halfHeight, viewport.height - halfHeight) - height / 2,
+        top:
+            clamp(centerY, topMargin - GAP + halfHeight, viewport.height - halfHeight) - height / 2,
         transform: [{ rotate: `${isRotated ? Math.sign(direction.x) * 90 : 0}deg` }],
     }
     return (

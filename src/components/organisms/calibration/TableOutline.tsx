@@ -19,6 +19,7 @@ export interface TableOutlineProps {
     teams: BySide<TeamSlot>
     viewport: Size
     frame: FrameRect
+    topMargin: number
 }
 
 /** The outline, the rods that follow from it, and whose goal is where. It follows a drag. */
@@ -67,6 +68,7 @@ export function TableOutline(props: TableOutlineProps): JSX.Element {
                         goal={project(GOAL_LINE_X[side], 0.5)}
                         tableCenter={project(0.5, 0.5)}
                         viewport={viewport}
+                        topMargin={props.topMargin}
                     />
                 ))}
         </View>
