@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/atoms/FloatingButton'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { SetCard } from '@/components/organisms/SetCard'
+import { useCurrentTime } from '@/hooks/useCurrentTime'
 import { useLayout } from '@/hooks/useLayout'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import type { SetListItem } from '@/services/data/sets/listSets'
@@ -25,6 +26,7 @@ function getCaption(set: SetListItem): string {
 export function SetList({ sets }: SetListProps): JSX.Element {
     const playerNames = usePlayerNames()
     const { isUnfolded, hasPanes } = useLayout()
+    const nowMs = useCurrentTime()
     const columnCount = hasPanes ? 2 : 1
     const rows = useMemo(() => groupIntoDayRows(sets, columnCount), [sets, columnCount])
 
@@ -32,7 +34,7 @@ export function SetList({ sets }: SetListProps): JSX.Element {
         return (
             <View style={styles.row}>
                 {row.startsDay && (
-                    <SectionLabel>{formatDayHeading(row.items[0].recordedAt)}</SectionLabel>
+                    <SectionLabel>{formatDayHeading(row.items[0].recordedAt, nowMs)}</SectionLabel>
                 )}
                 <View style={[styles.cards, isUnfolded && styles.unfoldedCards]}>
                     {row.items.map((set, index) => (
