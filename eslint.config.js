@@ -64,7 +64,10 @@ module.exports = [
     },
     restrictImports(['src/**'], [PHONE_ADAPTERS]),
     restrictImports(['src/services/device/phone/**'], []),
-    restrictImports(['src/{screens,components,navigation}/**'], [PHONE_ADAPTERS, LOCAL_STORAGE]),
+    restrictImports(
+        ['src/{screens,components,hooks,navigation}/**'],
+        [PHONE_ADAPTERS, LOCAL_STORAGE],
+    ),
     restrictImports(['src/{analysis,statistics}/**'], [IMPURE_CODE]),
     {
         files: ['test/**'],

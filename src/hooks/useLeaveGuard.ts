@@ -13,22 +13,22 @@ export interface LeaveGuard {
 }
 
 /**
- * While `isEnabled`, holds back the header's back button, Android's back and the iOS swipe until
+ * While `isEnabled`, blocks the header's back button, Android's back and the iOS swipe until
  * `leave` is called. The screen's own `replace` and `popTo` pass.
  */
 export function useLeaveGuard(isEnabled: boolean): LeaveGuard {
     const navigation = useNavigation()
-    const [heldAction, setHeldAction] = useState<NavigationAction | null>(null)
+    const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
     const isReleased = useRef(false)
 
     usePreventRemove(isEnabled, ({ data: { action } }) => {
-        if (BACK_ACTION_TYPES.includes(action.type) && !isReleased.current) setHeldAction(action)
+        if (BACK_ACTION_TYPES.includes(action.type) && !isReleased.current) setBlockedAction(action)
         else navigation.dispatch(action)
     })
 
     function leave(): void {
-        setHeldAction(null)
-        if (heldAction) navigation.dispatch(heldAction)
+        setBlockedAction(null)
+        if (blockedAction) navigation.dispatch(blockedAction)
     }
 
     function goBackWithoutAsking(): void {
@@ -37,9 +37,9 @@ export function useLeaveGuard(isEnabled: boolean): LeaveGuard {
     }
 
     return {
-        isAsking: heldAction !== null,
+        isAsking: blockedAction !== null,
         leave,
-        stay: () => setHeldAction(null),
+        stay: () => setBlockedAction(null),
         goBackWithoutAsking,
     }
 }

@@ -12,6 +12,7 @@ export const matchesApi = api.injectEndpoints({
     endpoints: build => ({
         listCompetitionResults: build.query<CompetitionResults, void>({
             queryFn: runUseCase(listCompetitionResults),
+            structuralSharing: false,
             providesTags: ['Competition', 'Set'],
         }),
         getMatch: build.query<MatchDetail, string>({

@@ -20,7 +20,6 @@ export const profilesApi = api.injectEndpoints({
         }),
         listPlayerSets: build.query<PlayerSet[], string>({
             queryFn: runUseCase(listPlayerSets),
-            // Comparing a reloaded result with the cached one takes longer than loading it.
             structuralSharing: false,
             providesTags: ['Set'],
         }),

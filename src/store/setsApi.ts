@@ -15,6 +15,7 @@ export const setsApi = api.injectEndpoints({
     endpoints: build => ({
         listSets: build.query<SetListItem[], void>({
             queryFn: runUseCase(context => listSets(context)),
+            structuralSharing: false,
             providesTags: ['Set', 'Competition'],
         }),
         getSet: build.query<SetDetail, string>({

@@ -66,12 +66,12 @@ export function changeFormat(setup: SetSetup, format: SetFormat): SetSetup {
     if (format === setup.format) return setup
     const goalsPerLeg = format === 'relay' ? DEFAULT_GOALS_PER_LEG : null
     return mapSegments({ ...setup, format, goalsPerLeg }, ([first]) => {
-        const isAlone = first.attackPlayerId === first.defensePlayerId
+        const isSinglePlayer = first.attackPlayerId === first.defensePlayerId
         switch (format) {
             case '1v1':
                 return [{ ...first, defensePlayerId: first.attackPlayerId }]
             case '2v2':
-                return [isAlone ? { ...first, defensePlayerId: NO_PLAYER } : first]
+                return [isSinglePlayer ? { ...first, defensePlayerId: NO_PLAYER } : first]
             case 'relay':
                 return [
                     { ...first, defensePlayerId: first.defensePlayerId || first.attackPlayerId },
@@ -86,36 +86,36 @@ export function swapPlayers(setup: SetSetup): SetSetup {
     return mapSegments(setup, (_, side) => setup.teams[OPPOSING_SIDE[side]].segments)
 }
 
-/** Choosing the opponent's color gives the opponent this team's former one. */
+/** Choosing the opponent's color gives the opponent this team's previous one. */
 export function changeColor(setup: SetSetup, side: Side, color: TeamColor): SetSetup {
-    const formerColor = setup.teams[side].color
+    const previousColor = setup.teams[side].color
     const teams = mapValues(setup.teams, (team, teamSide) => {
         if (teamSide === side) return { ...team, color }
-        return team.color === color ? { ...team, color: formerColor } : team
+        return team.color === color ? { ...team, color: previousColor } : team
     })
     return { ...setup, teams }
 }
 
 /**
- * In singles and doubles, a player who is already at the table trades slots with the one replaced.
+ * In singles and doubles, a player who is already at the table swaps slots with the one replaced.
  * In a relay only the one leg changes, and a leg's only player holds both roles.
  */
 export function assignPlayer(setup: SetSetup, slot: PlayerSlot, playerId: string): SetSetup {
     const segment = setup.teams[slot.side].segments[slot.segmentIndex]
-    const formerId = segment[slot.role]
-    const tradeIds = (id: string): string => {
-        if (id === playerId) return formerId
-        return id === formerId && id !== NO_PLAYER ? playerId : id
+    const previousId = segment[slot.role]
+    const swapIds = (id: string): string => {
+        if (id === playerId) return previousId
+        return id === previousId && id !== NO_PLAYER ? playerId : id
     }
-    const traded = setup.format === 'relay' ? setup : mapPlayerIds(setup, tradeIds)
-    const playsAlone =
+    const swapped = setup.format === 'relay' ? setup : mapPlayerIds(setup, swapIds)
+    const holdsBothRoles =
         setup.format !== '2v2' &&
         segment.attackPlayerId === segment.defensePlayerId &&
-        (slot.role === 'attackPlayerId' || formerId === NO_PLAYER)
-    const change = playsAlone
+        (slot.role === 'attackPlayerId' || previousId === NO_PLAYER)
+    const change = holdsBothRoles
         ? { attackPlayerId: playerId, defensePlayerId: playerId }
         : { [slot.role]: playerId }
-    const assigned = mapSegments(traded, (segments, side) =>
+    const assigned = mapSegments(swapped, (segments, side) =>
         segments.map((entry, index) =>
             side === slot.side && index === slot.segmentIndex ? { ...entry, ...change } : entry,
         ),
@@ -149,7 +149,7 @@ export function listSwitchTimes(team: TeamSlot): number[] {
     return team.segments.flatMap(segment => segment.startMs ?? [])
 }
 
-/** Makes the doubles partners on `side` trade roles at each of `timesMs`. */
+/** Makes the doubles partners on `side` swap roles at each of `timesMs`. */
 export function setSwitchTimes(setup: SetSetup, side: Side, timesMs: number[]): SetSetup {
     return mapSegments(setup, (segments, teamSide) => {
         if (teamSide !== side) return segments

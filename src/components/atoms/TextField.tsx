@@ -13,7 +13,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
 
 export function TextField({ label, error, warning, ...inputProps }: TextFieldProps): JSX.Element {
     const { colors, isDark } = useTheme()
-    const remark = error ?? warning
+    const helperText = error ?? warning
     return (
         <View style={styles.field}>
             <TextInput
@@ -26,9 +26,9 @@ export function TextField({ label, error, warning, ...inputProps }: TextFieldPro
                 style={{ backgroundColor: colors.surface }}
                 {...inputProps}
             />
-            {remark !== undefined && (
+            {helperText !== undefined && (
                 <AppText role="alert" variant="caption" tone={error ? 'error' : 'warning'}>
-                    {remark}
+                    {helperText}
                 </AppText>
             )}
         </View>

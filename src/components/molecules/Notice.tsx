@@ -13,7 +13,7 @@ export interface NoticeProps {
     children?: ReactNode
 }
 
-/** A tinted remark inside a screen, card or dialog. */
+/** A tinted message inside a screen, card or dialog. */
 export function Notice({
     icon,
     title,

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/molecules/Sheet'
 import { useAction } from '@/hooks/useAction'
 import { SPACING } from '@/theme'
 import { formatInteger } from '@/utils/formatNumber'
-import { filterByName } from '@/utils/nameSearch'
+import { filterByName, findByName } from '@/utils/nameSearch'
 
 /** A longer list is narrowed by typing, which keeps the sheet quick to open. */
 const MAX_OPTION_COUNT = 40
@@ -39,15 +39,15 @@ export function NamePickerSheet(props: NamePickerSheetProps): JSX.Element {
     const { title, noun, options, selectedId, nameSchema, onSelect, createOption } = props
     const [query, setQuery] = useState('')
     const create = useAction(async (name: string) => onSelect((await createOption(name)).id))
-    const matches = filterByName(options, query)
-    const hiddenCount = matches.length - MAX_OPTION_COUNT
+    const filteredOptions = filterByName(options, query)
+    const hiddenCount = filteredOptions.length - MAX_OPTION_COUNT
     const isTyping = query.trim() !== ''
     const { data: newName, error: nameError } = nameSchema.safeParse(query)
-    const namesake = matches.find(({ name }) => name.toLowerCase() === newName?.toLowerCase())
+    const exactOption = findByName(filteredOptions, query)
 
     function submitQuery(): void {
-        if (namesake && !namesake.isDisabled) onSelect(namesake.id)
-        else if (newName && matches.length === 0) create.run(newName)
+        if (exactOption && !exactOption.isDisabled) onSelect(exactOption.id)
+        else if (newName && filteredOptions.length === 0) create.run(newName)
     }
 
     const hints = [
@@ -69,7 +69,7 @@ export function NamePickerSheet(props: NamePickerSheetProps): JSX.Element {
             }
         >
             {!isTyping && props.children}
-            {matches.slice(0, MAX_OPTION_COUNT).map(option => (
+            {filteredOptions.slice(0, MAX_OPTION_COUNT).map(option => (
                 <ListRow
                     key={option.id}
                     title={option.name}
@@ -84,7 +84,7 @@ export function NamePickerSheet(props: NamePickerSheetProps): JSX.Element {
                 <ListRow
                     icon="plus-circle-outline"
                     title={`Add “${newName}”`}
-                    subtitle={namesake ? `Another ${noun} already has this name` : `New ${noun}`}
+                    subtitle={exactOption ? `Another ${noun} already has this name` : `New ${noun}`}
                     onPress={() => create.run(newName)}
                 />
             )}

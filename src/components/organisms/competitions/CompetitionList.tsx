@@ -28,8 +28,8 @@ function getCompetition(entry: Entry): Competition {
 /** Under "All", a tournament stands for its matches. */
 function selectEntries(results: CompetitionResults, filter: Filter): Entry[] {
     if (filter !== 'all') return results[filter]
-    const looseMatches = results.matches.filter(({ match }) => match.parentId === null)
-    const entries = [...results.tournaments, ...looseMatches]
+    const unassignedMatches = results.matches.filter(({ match }) => match.parentId === null)
+    const entries = [...results.tournaments, ...unassignedMatches]
     return orderBy(entries, entry => getCompetition(entry).date, 'desc')
 }
 

@@ -21,7 +21,7 @@ export interface MatchSetsPageProps {
 export function MatchSetsPage({ detail, result }: MatchSetsPageProps): JSX.Element {
     const { match, tournament, sets } = detail
     const playerNames = usePlayerNames()
-    const occasion = [tournament?.name, describeCompetition(match)].filter(Boolean).join(' · ')
+    const description = [tournament?.name, describeCompetition(match)].filter(Boolean).join(' · ')
     return (
         <>
             <ReportPage>
@@ -30,7 +30,7 @@ export function MatchSetsPage({ detail, result }: MatchSetsPageProps): JSX.Eleme
                         {describeSetScores(result) ?? 'No result yet'}
                     </AppText>
                     {'\n'}
-                    {occasion}
+                    {description}
                 </AppText>
                 {result.pendingSetCount > 0 && (
                     <Notice

@@ -4,7 +4,7 @@ import { getConversion, type RodStats } from '@/statistics'
 import { RODS, type Side, SIDES } from '@/types'
 import { COLOR_LABELS, FORMAT_LABELS } from '@/utils/labels'
 
-const OCCASION_HEADER = ['Set ID', 'Date', 'Tournament', 'Match', 'Format', 'Duration (s)']
+const COMMON_HEADER = ['Set ID', 'Date', 'Tournament', 'Match', 'Format', 'Duration (s)']
 const TEAM_HEADER = ['players', 'color', 'goals']
 
 const ROD_STAT_COLUMNS: Record<string, (stats: RodStats) => CsvCell> = {
@@ -43,7 +43,7 @@ function repeatForSides(header: string[]): string[] {
 }
 
 export const SETS_HEADER = [
-    ...OCCASION_HEADER,
+    ...COMMON_HEADER,
     ...repeatForSides(TEAM_HEADER),
     ...repeatForSides(STATISTICS_HEADER),
 ]

@@ -17,7 +17,7 @@ import {
 import { createPlayerNames } from '@/utils/playerNames'
 import { swapPlayers } from '@/utils/setupEditing'
 
-/** Keeps a slip on the scrubber from making a set in which nothing can have happened. */
+/** Refuses an accidental split at either end, which would make an empty set. */
 export const MIN_SPLIT_PART_MS = 1000
 
 export interface SplitRequest extends SplitPoint {

@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form'
 import { TextField } from '@/components/atoms/TextField'
 import { ConfirmDialog } from '@/components/molecules/ConfirmDialog'
 import { useAction } from '@/hooks/useAction'
-import { hasDuplicateName } from '@/services/data/players/hasDuplicateName'
+import { hasDuplicateName } from '@/utils/nameSearch'
 import { playerSchema } from '@/services/validation'
 import {
     getErrorMessage,
