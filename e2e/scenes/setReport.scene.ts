@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import { MAX_PLAYER_NAME_LENGTH } from '@/types'
 import { scene } from '../support/scene'
+import { scrollToHeading } from '../support/scrolling'
 import { openReport, openSection, selectSampleSet } from '../support/setReport'
 
 const SECTIONS = ['Overview', 'Attack', 'Midfield', 'Defense', 'Possession', 'Tempo', 'Rallies']
@@ -25,6 +26,17 @@ scene('report of a doubles set', async ({ app, page, capture }) => {
         .first()
         .click()
     await capture('report-replay')
+})
+
+scene('charts of a doubles set', async ({ app, page, capture }) => {
+    await app.loadLibrary(selectSampleSet(({ set }) => set.format === '2v2'))
+    await openReport(app)
+    await capture('report-score-course', () => scrollToHeading(page, 'How the score went'))
+    await openSection(page, 'Attack')
+    await capture('report-shot-map', () => scrollToHeading(page, 'Shot map'))
+    await openSection(page, 'Midfield')
+    await capture('report-pass-map', () => scrollToHeading(page, 'Pass map'))
+    await capture('report-funnel', () => scrollToHeading(page, 'From midfield to goal'))
 })
 
 scene('report of a relay with the longest names', async ({ app, page, capture }) => {
@@ -62,6 +74,7 @@ scene('explanation, deletion and sharing', async ({ app, page, capture }) => {
     await capture('report-explanation')
     await openReport(app)
     await page.getByRole('button', { name: 'More actions' }).click()
+    await capture('report-menu')
     await page.getByRole('button', { name: 'Delete set' }).click()
     await capture('report-delete')
     await page.getByRole('button', { name: 'Cancel' }).click()

@@ -26,6 +26,11 @@ scene('settings with the sample season', async ({ app, page, capture }) => {
     await capture('settings')
     await capture('settings-end', () => page.getByText('Licenses').scrollIntoViewIfNeeded())
 
+    await pickBackup(app, backupPath)
+    await expect(page.getByText('Nothing to add')).toBeVisible()
+    await capture('settings-restore-nothing')
+    await page.getByRole('button', { name: 'OK' }).click()
+
     await page.getByRole('button', { name: 'Delete all data' }).click()
     await capture('settings-delete-all')
     await page.getByRole('button', { name: 'Delete all', exact: true }).click()

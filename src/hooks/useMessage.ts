@@ -1,3 +1,4 @@
+import noop from 'lodash/noop'
 import { createContext, useContext } from 'react'
 
 export interface MessageAction {
@@ -15,3 +16,6 @@ export function useMessage(): ShowMessage {
     if (showMessage === null) throw new Error('useMessage was called outside MessageProvider')
     return showMessage
 }
+
+/** Hides the message once the user has moved on to a dialog. */
+export const MessageDismissalContext = createContext<() => void>(noop)

@@ -21,9 +21,10 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
             onSurface: colors.text,
             surfaceVariant: colors.raised,
             onSurfaceVariant: colors.muted,
-            inverseSurface: colors.text,
-            inverseOnSurface: colors.background,
-            inversePrimary: colors.background,
+            // The snackbar's colors.
+            inverseSurface: isDark ? colors.raised : colors.surface,
+            inverseOnSurface: colors.text,
+            inversePrimary: colors.accent,
             outline: colors.neutral,
             outlineVariant: colors.outline,
             error: colors.error,

@@ -29,6 +29,11 @@ body,
     outline: none;
 }
 
+/* Focusing a tab makes a browser scroll the pager around it sideways, which a phone never does. */
+#root div:has(> div > div > [role='tablist']) {
+    overflow: clip;
+}
+
 .fill-parent {
     position: absolute;
     inset: 0;

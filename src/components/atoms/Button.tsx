@@ -63,6 +63,7 @@ export function Button({
 const styles = StyleSheet.create({
     button: {
         minHeight: TOUCH_TARGET,
+        minWidth: 1.75 * TOUCH_TARGET,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
@@ -73,6 +74,6 @@ const styles = StyleSheet.create({
         borderColor: 'transparent',
         borderRadius: RADIUS.pill,
     },
-    compact: { paddingHorizontal: SPACING.md },
+    compact: { minWidth: TOUCH_TARGET, paddingHorizontal: SPACING.md },
     label: { flexShrink: 1 },
 })

@@ -8,6 +8,9 @@ import { ChartText } from './ChartText'
 import { MapFrame } from './MapFrame'
 import { RodLines } from './RodLines'
 
+/** More paths than this hide each other. */
+export const MAX_DRAWN_PASS_COUNT = 24
+
 const LEFT_X = 300
 const LABEL_X = LEFT_X + 14
 
@@ -43,7 +46,7 @@ export function PassMap({ description, marks, colors: rodColors }: PassMapProps)
                     </G>
                 )
             })}
-            <BallPaths marks={marks} strokeWidth={5.5} />
+            <BallPaths marks={marks} maxCount={MAX_DRAWN_PASS_COUNT} strokeWidth={5.5} />
         </MapFrame>
     )
 }

@@ -4,6 +4,8 @@ import { AppText } from '@/components/atoms/AppText'
 import { SPACING } from '@/theme'
 import { Overlay } from './Overlay'
 
+const PADDING = 20
+
 export interface DialogProps {
     title: string
     message?: string
@@ -30,12 +32,13 @@ export function Dialog({ title, message, onDismiss, actions, children }: DialogP
 }
 
 const styles = StyleSheet.create({
-    content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.xs },
+    content: { gap: SPACING.md, padding: PADDING, paddingBottom: SPACING.xs },
     actions: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'flex-end',
         gap: SPACING.sm,
-        padding: SPACING.lg,
+        padding: PADDING,
+        paddingTop: SPACING.md,
     },
 })

@@ -22,8 +22,15 @@ export function Notice({
     children,
 }: NoticeProps): JSX.Element {
     const { colors } = useTheme()
+    // A tint alone would turn gray on the light theme's background.
+    const surface = {
+        backgroundColor: colors.surface,
+        borderColor: applyOpacity(colors[tone], 0.35),
+    }
+    const tint = { backgroundColor: applyOpacity(colors[tone], 0.07) }
     return (
-        <View style={[styles.notice, { backgroundColor: applyOpacity(colors[tone], 0.1) }]}>
+        <View style={[styles.notice, surface]}>
+            <View style={[StyleSheet.absoluteFill, tint]} />
             <Icon name={icon} size={22} tone={tone} />
             <View style={styles.text}>
                 {title !== undefined && (
@@ -43,7 +50,9 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         gap: SPACING.md,
         padding: SPACING.md,
-        borderRadius: RADIUS.control,
+        overflow: 'hidden',
+        borderWidth: 1,
+        borderRadius: RADIUS.card,
     },
     text: { flex: 1, gap: 2 },
 })

@@ -1,8 +1,9 @@
-import { useEffect, useState, type JSX, type ReactNode } from 'react'
+import { useContext, useEffect, useState, type JSX, type ReactNode } from 'react'
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLayout } from '@/hooks/useLayout'
+import { MessageDismissalContext } from '@/hooks/useMessage'
 import { createStyleHook, HINGE_GUTTER, RADIUS, SPACING } from '@/theme'
 
 const MAX_WIDTH = 480
@@ -20,6 +21,8 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
     const styles = useStyles()
     const { isUnfolded, width } = useLayout()
     const insets = useSafeAreaInsets()
+    const dismissMessage = useContext(MessageDismissalContext)
+    useEffect(dismissMessage, [dismissMessage])
     // Paper fades a modal in only when `visible` changes after mounting.
     const [isVisible, setIsVisible] = useState(false)
     useEffect(() => {

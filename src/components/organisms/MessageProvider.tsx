@@ -1,55 +1,59 @@
+import { NavigationContainerRefContext } from '@react-navigation/native'
 import uniqueId from 'lodash/uniqueId'
-import { useCallback, useState, type JSX, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { Portal, Snackbar } from 'react-native-paper'
-import { useLayout } from '@/hooks/useLayout'
-import { MessageContext, type MessageAction, type ShowMessage } from '@/hooks/useMessage'
-import { HINGE_GUTTER, MAX_COLUMN_WIDTH } from '@/theme'
+import { useCallback, useContext, useEffect, useState, type JSX, type ReactNode } from 'react'
+import { Portal } from 'react-native-paper'
+import { MessageBar } from '@/components/molecules/MessageBar'
+import {
+    MessageContext,
+    MessageDismissalContext,
+    type MessageAction,
+    type ShowMessage,
+} from '@/hooks/useMessage'
 
-const MESSAGE_DURATION_MS = 6000
-/** Keeps the message above the tab bar and a screen's bottom buttons. */
-const BOTTOM_OFFSET = 72
+/** A message this recent belongs to the action that opens the screen or dialog, and stays. */
+const MIN_VISIBLE_MS = 500
 
 interface Message {
     id: string
     text: string
     action?: MessageAction
+    shownAt: number
 }
 
 export interface MessageProviderProps {
     children: ReactNode
 }
 
+/** Shows one message at a time, until it times out or another screen or dialog opens. */
 export function MessageProvider({ children }: MessageProviderProps): JSX.Element {
     const [message, setMessage] = useState<Message | null>(null)
-    const { isUnfolded } = useLayout()
+    const navigation = useContext(NavigationContainerRefContext)
     const showMessage = useCallback<ShowMessage>(
-        (text, action) => setMessage({ id: uniqueId(), text, action }),
+        (text, action) => setMessage({ id: uniqueId(), text, action, shownAt: Date.now() }),
         [],
+    )
+    const dismissStaleMessage = useCallback(() => {
+        const staleBefore = Date.now() - MIN_VISIBLE_MS
+        setMessage(shown => (shown && shown.shownAt < staleBefore ? null : shown))
+    }, [])
+    useEffect(
+        () => navigation?.addListener('state', dismissStaleMessage),
+        [navigation, dismissStaleMessage],
     )
     return (
         <MessageContext value={showMessage}>
-            {children}
+            <MessageDismissalContext value={dismissStaleMessage}>
+                {/* Dialogs mount in this host, and so below the message. */}
+                <Portal.Host>{children}</Portal.Host>
+            </MessageDismissalContext>
             {message && (
-                // A new portal for each message is drawn above the dialogs that are open.
-                <Portal key={message.id}>
-                    <Snackbar
-                        visible
-                        role="alert"
-                        duration={MESSAGE_DURATION_MS}
-                        action={message.action}
-                        onDismiss={() => setMessage(shown => (shown === message ? null : shown))}
-                        wrapperStyle={[styles.wrapper, isUnfolded && styles.leftPane]}
-                    >
-                        {message.text}
-                    </Snackbar>
-                </Portal>
+                <MessageBar
+                    key={message.id}
+                    text={message.text}
+                    action={message.action}
+                    onDismiss={() => setMessage(shown => (shown === message ? null : shown))}
+                />
             )}
         </MessageContext>
     )
 }
-
-const styles = StyleSheet.create({
-    wrapper: { bottom: BOTTOM_OFFSET, alignSelf: 'center', maxWidth: MAX_COLUMN_WIDTH },
-    leftPane: { left: 0, width: '50%', paddingRight: HINGE_GUTTER / 2 },
-})

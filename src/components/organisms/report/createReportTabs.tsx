@@ -27,7 +27,7 @@ export function createReportTabs(
                 <ReportSection section={section} subjects={subjects} />
                 {section === 'overview' && overview.footer}
                 <AppText variant="caption" tone="muted">
-                    Tap a figure to see what it means.
+                    Tap a number to see what it means.
                 </AppText>
             </ReportPage>
         ),

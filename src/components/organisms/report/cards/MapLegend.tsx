@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Icon } from '@/components/atoms/Icon'
 import { Row } from '@/components/atoms/Row'
-import { MAX_DRAWN_MARK_COUNT } from '@/components/charts/BallPaths'
-import { formatInteger } from '@/utils/formatNumber'
 
 export interface MapLegendProps {
     successLabel: string
     failureLabel: string
-    markCount: number
+    /** Says what the marks leave out or stand for. */
+    note?: string
 }
 
-export function MapLegend({ successLabel, failureLabel, markCount }: MapLegendProps): JSX.Element {
+export function MapLegend({ successLabel, failureLabel, note }: MapLegendProps): JSX.Element {
     return (
         <Row aria-hidden gap="xs" style={styles.legend}>
             <Icon name="circle" size={11} tone="success" />
@@ -23,9 +22,9 @@ export function MapLegend({ successLabel, failureLabel, markCount }: MapLegendPr
             <AppText variant="caption" tone="muted" style={styles.label}>
                 {failureLabel}
             </AppText>
-            {markCount > MAX_DRAWN_MARK_COUNT && (
+            {note !== undefined && (
                 <AppText variant="caption" tone="muted" align="right" style={styles.note}>
-                    Last {MAX_DRAWN_MARK_COUNT} of {formatInteger(markCount)}
+                    {note}
                 </AppText>
             )}
         </Row>

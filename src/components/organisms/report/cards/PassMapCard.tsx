@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { PassMap } from '@/components/charts/PassMap'
+import { MAX_DRAWN_PASS_COUNT, PassMap } from '@/components/charts/PassMap'
 import { summarizeMidfield } from '@/statistics'
 import { useTheme } from '@/theme'
 import { FigureTiles } from '../figures/FigureTiles'
@@ -21,7 +21,15 @@ export function PassMapCard(props: ReportCardProps): JSX.Element {
                 marks={marks}
                 colors={getMapColors(theme, subject, props.allSubjects)}
             />
-            <MapLegend successLabel="Arrived" failureLabel="Failed" markCount={marks.length} />
+            <MapLegend
+                successLabel="Arrived"
+                failureLabel="Failed"
+                note={
+                    marks.length > MAX_DRAWN_PASS_COUNT
+                        ? `Last ${MAX_DRAWN_PASS_COUNT} passes`
+                        : undefined
+                }
+            />
             <FigureTiles
                 tiles={ROUTE_FIGURES.map(figure => ({
                     ...figure,

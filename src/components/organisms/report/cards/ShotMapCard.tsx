@@ -1,5 +1,8 @@
 import type { JSX } from 'react'
-import { GOAL_PARTS_FROM_LEFT, ShotMap } from '@/components/charts/ShotMap'
+import { SectionLabel } from '@/components/atoms/SectionLabel'
+import { GoalMouthChart } from '@/components/charts/GoalMouthChart'
+import { getShotsPerMark, GOAL_PARTS_FROM_LEFT } from '@/components/charts/goalMouthLayout'
+import { MAX_DRAWN_SHOT_COUNT, ShotMap } from '@/components/charts/ShotMap'
 import { summarizeAttack, type GoalPart } from '@/statistics'
 import { useTheme } from '@/theme'
 import { formatCount } from '@/utils/formatNumber'
@@ -35,8 +38,15 @@ export function ShotMapCard(props: ReportCardProps): JSX.Element {
         const { count, total } = goalParts[part]
         return `${formatCount(count, 'goal')} from ${formatCount(total, 'shot')} at the ${part} part`
     })
+    const shotsPerMark = getShotsPerMark(goalParts)
+    const pathsTitle =
+        marks.length > MAX_DRAWN_SHOT_COUNT ? `Last ${MAX_DRAWN_SHOT_COUNT} shots` : 'Every shot'
     return (
         <ReportCard title="Shot map" accessory={<SubjectChips {...props} />}>
+            <GoalMouthChart
+                description={`Shot map of ${subject.label}: ${partSentences.join(', ')}.`}
+                goalParts={goalParts}
+            />
             <FigureTiles
                 align="center"
                 tiles={GOAL_PARTS_FROM_LEFT.map(part => ({
@@ -44,13 +54,21 @@ export function ShotMapCard(props: ReportCardProps): JSX.Element {
                     value: createRateValue(goalParts[part]),
                 }))}
             />
-            <ShotMap
-                description={`Shot map of ${subject.label}: ${partSentences.join(', ')}.`}
-                marks={marks}
-                goalParts={goalParts}
-                colors={getMapColors(theme, subject, props.allSubjects)}
+            <MapLegend
+                successLabel="Scored"
+                failureLabel="Missed"
+                note={shotsPerMark > 1 ? `${shotsPerMark} shots a mark` : undefined}
             />
-            <MapLegend successLabel="Scored" failureLabel="Missed" markCount={marks.length} />
+            {marks.length > 0 && (
+                <>
+                    <SectionLabel>{pathsTitle}</SectionLabel>
+                    <ShotMap
+                        description={`${pathsTitle} by ${subject.label}, on the table.`}
+                        marks={marks}
+                        colors={getMapColors(theme, subject, props.allSubjects)}
+                    />
+                </>
+            )}
         </ReportCard>
     )
 }

@@ -26,7 +26,7 @@ export function CountRow({ figure, entries, isStatic }: FigureRowProps): JSX.Ele
 
 const styles = StyleSheet.create({
     row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    label: { width: '37%' },
-    bar: { width: '46%', flexShrink: 1, flexDirection: 'row' },
+    label: { width: '43%' },
+    bar: { width: '42%', flexShrink: 1, flexDirection: 'row' },
     count: { flexGrow: 1, flexShrink: 0 },
 })

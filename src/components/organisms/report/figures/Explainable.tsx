@@ -26,7 +26,7 @@ export function Explainable({
         <>
             <Touchable
                 aria-label={`${figure.label}: ${spokenValue}`}
-                accessibilityHint="Explains this figure"
+                accessibilityHint="Explains this number"
                 onPress={explanation.open}
                 style={style}
             >

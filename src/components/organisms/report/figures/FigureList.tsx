@@ -49,6 +49,9 @@ export function FigureList({
     )
     const amounts = values.filter(({ scale }) => scale === 'amount')
     const maxAmount = Math.max(MIN_FULL_AMOUNT, ...amounts.map(({ magnitude }) => magnitude))
+    // The bar of a lone amount would always be full.
+    const hasBar = ({ getValue }: Figure): boolean =>
+        amounts.length > 1 || getValue(subjects[0].counts).scale === 'ratio'
 
     const isBarChart =
         subjects.length === 1 &&
@@ -68,6 +71,7 @@ export function FigureList({
                     figure={figure}
                     isStacked={isStacked}
                     isStatic={isStatic}
+                    hasBar={hasBar(figure)}
                     entries={subjects.map(subject => {
                         const value = figure.getValue(subject.counts)
                         return {

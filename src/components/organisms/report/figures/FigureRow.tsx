@@ -22,9 +22,16 @@ export interface FigureRowProps {
     /** Puts the counts under a value instead of beside it. */
     isStacked?: boolean
     isStatic?: boolean
+    hasBar?: boolean
 }
 
-export function FigureRow({ figure, entries, isStacked, isStatic }: FigureRowProps): JSX.Element {
+export function FigureRow({
+    figure,
+    entries,
+    isStacked,
+    isStatic,
+    hasBar = true,
+}: FigureRowProps): JSX.Element {
     const isComparison = entries.length > 1
 
     const spokenValue = entries
@@ -61,17 +68,19 @@ export function FigureRow({ figure, entries, isStacked, isStatic }: FigureRowPro
                 </AppText>
                 {second ?? first}
             </Row>
-            <Row gap="xs">
-                {entries.map(({ fraction, color }, index) => (
-                    <Bar
-                        key={index}
-                        fraction={fraction}
-                        color={color}
-                        origin={isComparison && index === 0 ? 'right' : 'left'}
-                        isStatic={isStatic}
-                    />
-                ))}
-            </Row>
+            {hasBar && (
+                <Row gap="xs">
+                    {entries.map(({ fraction, color }, index) => (
+                        <Bar
+                            key={index}
+                            fraction={fraction}
+                            color={color}
+                            origin={isComparison && index === 0 ? 'right' : 'left'}
+                            isStatic={isStatic}
+                        />
+                    ))}
+                </Row>
+            )}
         </Explainable>
     )
 }

@@ -37,13 +37,9 @@ export function createCountValue(count: number, detail?: string): FigureValue {
     return { text: formatInteger(count), detail, scale: 'amount', magnitude: count }
 }
 
-/** A number of goals whose bar is their share of the shots. */
+/** A number of goals, with the number of shots that they took. */
 export function createGoalsValue(goalsOfShots: Rate): FigureValue {
-    return {
-        ...createRateValue(goalsOfShots),
-        text: formatInteger(goalsOfShots.count),
-        detail: formatCount(goalsOfShots.total, 'shot'),
-    }
+    return createCountValue(goalsOfShots.count, formatCount(goalsOfShots.total, 'shot'))
 }
 
 /** "33%, 3 of 9", for the screen reader. */

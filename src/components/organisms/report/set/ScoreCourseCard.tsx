@@ -17,7 +17,7 @@ export interface ScoreCourseCardProps {
 function describeCourse({ set, statistics }: SetReportData): string {
     const { firstScorer, leadChangeCount, longestRun } = summarizeScoreCourse(statistics.goals)
     if (firstScorer === null) {
-        return 'No goal was scored.'
+        return 'No goals.'
     }
     const opener = getTeamLabel(set, firstScorer)
     const lead =
