@@ -9,17 +9,10 @@ import {
     openProfile,
 } from '../support/players'
 import { scene } from '../support/scene'
+import { scrollToHeading } from '../support/scrolling'
 import { openSection, selectSampleSet } from '../support/setReport'
 
 const MAIN_PLAYER = 'Mara Lindqvist'
-
-function scrollTo(page: Page, heading: string | RegExp): () => Promise<void> {
-    return () =>
-        page
-            .getByRole('heading', { name: heading })
-            .last()
-            .evaluate(element => element.scrollIntoView({ block: 'start' }))
-}
 
 async function openFirstProfileWithSets(page: Page): Promise<void> {
     await page
@@ -60,8 +53,8 @@ scene('profile overview', async ({ app, page, capture }) => {
     await openPlayersTab(app)
     await openProfile(page, MAIN_PLAYER)
     await capture('profile')
-    await capture('profile-opponents', scrollTo(page, 'Against opponents'))
-    await capture('profile-sets', scrollTo(page, 'Recent sets'))
+    await capture('profile-opponents', () => scrollToHeading(page, 'Against opponents'))
+    await capture('profile-sets', () => scrollToHeading(page, 'Recent sets'))
 })
 
 scene('profile sections and pickers', async ({ app, page, capture }) => {
@@ -88,8 +81,8 @@ scene('head to head', async ({ app, page, capture }) => {
     await openProfile(page, MAIN_PLAYER)
     await getOpponentRows(page).first().click()
     await capture('head-to-head')
-    await capture('head-to-head-scouting', scrollTo(page, /^Scouting/))
-    await capture('head-to-head-levels', scrollTo(page, MAIN_PLAYER))
+    await capture('head-to-head-scouting', () => scrollToHeading(page, /^Scouting/))
+    await capture('head-to-head-levels', () => scrollToHeading(page, MAIN_PLAYER))
     await openSection(page, 'Midfield')
     await capture('head-to-head-midfield')
 })
@@ -104,9 +97,9 @@ scene('the longest names', async ({ app, page, capture }) => {
     await openPlayersTab(app)
     await capture('players-long')
     await openProfile(page, players[0].name)
-    await capture('profile-long', scrollTo(page, 'Against opponents'))
+    await capture('profile-long', () => scrollToHeading(page, 'Against opponents'))
     await getOpponentRows(page).first().click()
-    await capture('head-to-head-long', scrollTo(page, /^Scouting/))
+    await capture('head-to-head-long', () => scrollToHeading(page, /^Scouting/))
 })
 
 scene('a single set', async ({ app, page, capture }) => {

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'flex-end',
-        gap: SPACING.sm,
+        gap: SPACING.xs,
         padding: PADDING,
         paddingTop: SPACING.md,
     },

@@ -1,16 +1,24 @@
 import type { JSX } from 'react'
-import { ScrollView } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Row } from '@/components/atoms/Row'
 import { ChipGroup, type ChipOption } from '@/components/molecules/ChipGroup'
+import { useLayout } from '@/hooks/useLayout'
 import type { ProfileFilter } from '@/statistics/profile'
 import { SET_FORMATS } from '@/types'
-import { FORMAT_FILTER_LABELS } from '../profileText'
-import { PeriodButton } from './PeriodButton'
+import { describePeriod, FORMAT_FILTER_LABELS } from '../profileText'
+import { PickerChip } from './PickerChip'
+
+/** From this width, one chip for each format fits beside the period. */
+const MIN_INLINE_WIDTH = 390
 
 const FORMAT_OPTIONS: ChipOption<ProfileFilter['format']>[] = [
     { value: null, label: 'All' },
     ...SET_FORMATS.map(format => ({ value: format, label: FORMAT_FILTER_LABELS[format] })),
 ]
+const PERIOD_OPTIONS = [null, 7, 30, 90, 365].map(dayCount => ({
+    value: dayCount,
+    label: describePeriod(dayCount),
+}))
 
 export interface ProfileFilterBarProps {
     filter: ProfileFilter
@@ -18,20 +26,49 @@ export interface ProfileFilterBarProps {
 }
 
 export function ProfileFilterBar({ filter, onChange }: ProfileFilterBarProps): JSX.Element {
-    return (
-        <Row gap="xs">
-            <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-                <ChipGroup
-                    label="Format"
-                    options={FORMAT_OPTIONS}
-                    value={filter.format}
-                    onChange={format => onChange({ ...filter, format })}
+    const { width, fontScale } = useWindowDimensions()
+    const { hasPanes } = useLayout()
+    const formatPicker = {
+        options: FORMAT_OPTIONS,
+        value: filter.format,
+        onChange: (format: ProfileFilter['format']) => onChange({ ...filter, format }),
+    }
+    const periodPicker = {
+        title: 'Period',
+        options: PERIOD_OPTIONS,
+        value: filter.dayCount,
+        onChange: (dayCount: ProfileFilter['dayCount']) => onChange({ ...filter, dayCount }),
+    }
+
+    if (hasPanes || width / fontScale < MIN_INLINE_WIDTH) {
+        return (
+            <Row style={styles.wrapping}>
+                <PickerChip
+                    {...formatPicker}
+                    title="Format"
+                    icon="filter-variant"
+                    label={filter.format ? FORMAT_FILTER_LABELS[filter.format] : 'All formats'}
                 />
-            </ScrollView>
-            <PeriodButton
-                dayCount={filter.dayCount}
-                onChange={dayCount => onChange({ ...filter, dayCount })}
+                <PickerChip
+                    {...periodPicker}
+                    icon="calendar-range"
+                    label={describePeriod(filter.dayCount)}
+                />
+            </Row>
+        )
+    }
+    return (
+        <Row gap="xs" isSpread style={styles.wrapping}>
+            <ChipGroup {...formatPicker} label="Format" />
+            <PickerChip
+                {...periodPicker}
+                icon={filter.dayCount === null ? 'calendar-range' : undefined}
+                label={filter.dayCount === null ? '' : `${filter.dayCount} d`}
             />
         </Row>
     )
 }
+
+const styles = StyleSheet.create({
+    wrapping: { flexWrap: 'wrap', rowGap: 0 },
+})

@@ -28,7 +28,12 @@ export function FigureTiles({ tiles, align = 'left' }: FigureTilesProps): JSX.El
                     <AppText variant="figure" align={align}>
                         {value.text}
                     </AppText>
-                    <AppText variant="caption" align={align} maxFontSizeMultiplier={1.3}>
+                    <AppText
+                        variant="caption"
+                        align={align}
+                        maxFontSizeMultiplier={1.3}
+                        style={styles.label}
+                    >
                         {figure.label}
                     </AppText>
                     {value.detail !== undefined && (
@@ -45,4 +50,6 @@ export function FigureTiles({ tiles, align = 'left' }: FigureTilesProps): JSX.El
 const styles = StyleSheet.create({
     tiles: { flexDirection: 'row', gap: SPACING.sm },
     tile: { flex: 1 },
+    // Keeps the counts level when one label wraps.
+    label: { flexGrow: 1 },
 })
