@@ -1,26 +1,31 @@
 import { readFileSync } from 'node:fs'
-import { z } from 'zod'
 import { orderCornersClockwise, validateCorners } from '@/analysis'
 import { CAMERA_POSITIONS, type Calibration } from '@/types'
 import { describeError } from './command'
-
-const pointSchema = z.object({ x: z.number(), y: z.number() })
-const calibrationSchema = z.object({
-    cameraPosition: z.enum(CAMERA_POSITIONS),
-    corners: z.tuple([pointSchema, pointSchema, pointSchema, pointSchema]),
-})
 
 const CORNER_FAULTS = {
     crossed: 'corners must form a convex outline whose edges do not cross',
     tooSmall: 'corners enclose too little of the frame; they are fractions of its size',
 }
 
+// Checked without zod, whose import would add a quarter to the command's start-up time.
+function hasCalibrationShape(value: Partial<Calibration> | null): value is Calibration {
+    return (
+        CAMERA_POSITIONS.some(position => position === value?.cameraPosition) &&
+        Array.isArray(value?.corners) &&
+        value.corners.length === 4 &&
+        value.corners.every(corner => Number.isFinite(corner?.x) && Number.isFinite(corner?.y))
+    )
+}
+
 function parseCalibration(text: string, aspectRatio: number): Calibration {
-    const result = calibrationSchema.safeParse(JSON.parse(text))
-    if (!result.success) {
-        throw new Error(z.prettifyError(result.error))
+    const calibration = JSON.parse(text)
+    if (!hasCalibrationShape(calibration)) {
+        throw new Error(
+            `expected cameraPosition (${CAMERA_POSITIONS.join(' or ')}) and four corners with x and y`,
+        )
     }
-    const { cameraPosition, corners } = result.data
+    const { cameraPosition, corners } = calibration
     const validity = validateCorners(corners, aspectRatio)
     if (validity !== 'ok') {
         throw new Error(CORNER_FAULTS[validity])

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { analyzeTrack, Track, type TrackAnalysis, type TrackFrame } from '@/analysis'
 import type { BallTracker, VideoInfo } from '@/services/device/ballTracker'
-import {
-    deriveSetStatistics,
-    type AttributedGoal,
-    type DerivedPossession,
-    type RodStats,
-} from '@/statistics'
+import type { AttributedGoal, DerivedPossession, RodStats } from '@/statistics'
+// The index would also load lodash and dayjs, which slows the start-up.
+import { deriveSetStatistics } from '@/statistics/deriveSetStatistics'
 import type { BySide, Calibration, Corners, Rod } from '@/types'
 import { createAnonymousSet } from './anonymousSet'
 
