@@ -1,6 +1,6 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native'
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
-import { applyOpacity } from './palette'
+import { applyOpacity, DARK_PALETTE } from './palette'
 import type { Theme } from './theme'
 import { FONTS } from './typography'
 
@@ -21,10 +21,10 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
             onSurface: colors.text,
             surfaceVariant: colors.raised,
             onSurfaceVariant: colors.muted,
-            // The snackbar's colors.
-            inverseSurface: isDark ? colors.raised : colors.surface,
-            inverseOnSurface: colors.text,
-            inversePrimary: colors.accent,
+            // The snackbar is dark in both themes.
+            inverseSurface: DARK_PALETTE.outline,
+            inverseOnSurface: DARK_PALETTE.text,
+            inversePrimary: DARK_PALETTE.accent,
             outline: colors.neutral,
             outlineVariant: colors.outline,
             error: colors.error,

@@ -1,10 +1,16 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useTheme } from '@/theme'
+import { DARK_TEAM_PALETTE, useTheme } from '@/theme'
 import type { TeamColor } from '@/types'
 
-/** A team color that would vanish on the theme's surface is shown as itself inside an outline. */
-const FILL_OVERRIDES: Partial<Record<TeamColor, string>> = { black: '#000000', white: '#ffffff' }
+/** A color whose legible variant looks like another is shown as itself inside that outline. */
+const FILL_OVERRIDES: Partial<Record<TeamColor, string>> = {
+    black: '#000000',
+    white: '#ffffff',
+    yellow: DARK_TEAM_PALETTE.yellow,
+    orange: DARK_TEAM_PALETTE.orange,
+    gray: DARK_TEAM_PALETTE.gray,
+}
 
 export interface TeamSwatchProps {
     color: TeamColor

@@ -1,5 +1,6 @@
 import type { JSX } from 'react'
 import Svg, { Circle, G, Path } from 'react-native-svg'
+import { useLayout } from '@/hooks/useLayout'
 import { useTheme } from '@/theme'
 import { TABLE_LENGTH_MM } from '@/types'
 import { TableShapes } from './TableShapes'
@@ -13,8 +14,9 @@ const TROPHY_PATH =
 /** Three sets that lead to one trophy. */
 export function BracketIllustration(): JSX.Element {
     const { colors } = useTheme()
+    const { isNarrow } = useLayout()
     return (
-        <Svg width="100%" height={176} viewBox="0 0 276 176">
+        <Svg width="100%" height={isNarrow ? 120 : 176} viewBox="0 0 276 176">
             {SET_TOPS.map(top => (
                 <G
                     key={top}

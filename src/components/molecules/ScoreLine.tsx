@@ -5,6 +5,7 @@ import { Row } from '@/components/atoms/Row'
 import { TeamSwatch } from '@/components/atoms/TeamSwatch'
 import { createStyleHook } from '@/theme'
 import type { TeamColor } from '@/types'
+import { keepNamesUnbroken } from '@/utils/playerNames'
 
 const WINNER_DOT_SIZE = 8
 
@@ -28,7 +29,7 @@ export function ScoreLine({ name, color, score, result }: ScoreLineProps): JSX.E
                 numberOfLines={2}
                 style={styles.name}
             >
-                {name}
+                {keepNamesUnbroken(name)}
             </AppText>
             {result === 'won' && <View style={styles.winnerDot} />}
             <AppText

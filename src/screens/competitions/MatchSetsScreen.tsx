@@ -29,7 +29,7 @@ export function MatchSetsScreen({ route }: ScreenProps<'MatchSets'>): JSX.Elemen
                         items={sets.filter(set => [matchId, null].includes(set.competitionId))}
                         getId={set => set.id}
                         describeItem={set => ({
-                            title: `${getTeamName(set.teams.A)} vs ${getTeamName(set.teams.B)}`,
+                            title: `${getTeamName(set.teams.A)}\nvs ${getTeamName(set.teams.B)}`,
                             subtitle: describeSet(set),
                             isMember: set.competitionId === matchId,
                         })}

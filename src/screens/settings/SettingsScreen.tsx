@@ -13,14 +13,14 @@ import { useLayout } from '@/hooks/useLayout'
 import { useGetStorageSummaryQuery } from '@/store'
 
 export function SettingsScreen(): JSX.Element {
-    const { isUnfolded } = useLayout()
+    const { hasPanes } = useLayout()
     const summaryQuery = useGetStorageSummaryQuery()
     return (
         <Screen>
             <ScreenHeader title="Settings" />
             <QueryView query={summaryQuery}>
                 {summary => (
-                    <ScrollContent isFullWidth={isUnfolded}>
+                    <ScrollContent isFullWidth={hasPanes}>
                         <Panes
                             first={
                                 <>

@@ -1,6 +1,5 @@
 import type { JSX } from 'react'
 import { AppText } from '@/components/atoms/AppText'
-import { BottomBar } from '@/components/molecules/BottomBar'
 import { Notice } from '@/components/molecules/Notice'
 import { CardStack } from '@/components/organisms/report/CardStack'
 import { ReportPage } from '@/components/organisms/report/ReportPage'
@@ -24,7 +23,7 @@ export function MatchSetsPage({ detail, result }: MatchSetsPageProps): JSX.Eleme
     const description = [tournament?.name, describeCompetition(match)].filter(Boolean).join(' · ')
     return (
         <>
-            <ReportPage>
+            <ReportPage hasFloatingButton>
                 <AppText tone="muted">
                     <AppText variant="bodyStrong">
                         {describeSetScores(result) ?? 'No result yet'}
@@ -58,9 +57,7 @@ export function MatchSetsPage({ detail, result }: MatchSetsPageProps): JSX.Eleme
                     ))}
                 />
             </ReportPage>
-            <BottomBar>
-                <NextSetButton lastSet={sets[sets.length - 1]} />
-            </BottomBar>
+            <NextSetButton lastSet={sets[sets.length - 1]} />
         </>
     )
 }

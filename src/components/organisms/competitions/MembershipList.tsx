@@ -1,12 +1,13 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
+import { Card } from '@/components/atoms/Card'
 import { Icon } from '@/components/atoms/Icon'
 import { Touchable } from '@/components/atoms/Touchable'
 import { CardList } from '@/components/molecules/CardList'
 import { EmptyState } from '@/components/molecules/EmptyState'
 import { useAction } from '@/hooks/useAction'
-import { SPACING, TOUCH_TARGET } from '@/theme'
+import { SPACING } from '@/theme'
 
 export interface MembershipListProps<Item> {
     items: Item[]
@@ -33,18 +34,20 @@ export function MembershipList<Item>(props: MembershipListProps<Item>): JSX.Elem
                 role="checkbox"
                 aria-checked={isMember}
                 onPress={() => change.run(getId(item), !isMember)}
-                style={styles.row}
+                style={styles.target}
             >
-                <Icon
-                    name={isMember ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                    tone={isMember ? 'accent' : 'muted'}
-                />
-                <View style={styles.text}>
-                    <AppText variant="bodyStrong">{title}</AppText>
-                    <AppText variant="caption" tone="muted">
-                        {subtitle}
-                    </AppText>
-                </View>
+                <Card style={styles.card}>
+                    <Icon
+                        name={isMember ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                        tone={isMember ? 'accent' : 'muted'}
+                    />
+                    <View style={styles.text}>
+                        <AppText variant="bodyStrong">{title}</AppText>
+                        <AppText variant="caption" tone="muted">
+                            {subtitle}
+                        </AppText>
+                    </View>
+                </Card>
             </Touchable>
         )
     }
@@ -60,6 +63,7 @@ export function MembershipList<Item>(props: MembershipListProps<Item>): JSX.Elem
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    target: { flexGrow: 1 },
+    card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
     text: { flex: 1 },
 })

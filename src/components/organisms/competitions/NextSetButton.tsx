@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { Button } from '@/components/atoms/Button'
+import { FloatingButton } from '@/components/atoms/FloatingButton'
 import { Dialog } from '@/components/molecules/Dialog'
 import { useAction } from '@/hooks/useAction'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
@@ -28,7 +29,7 @@ export function NextSetButton({ lastSet }: NextSetButtonProps): JSX.Element {
     const team = lastSet.teams.A
     return (
         <>
-            <Button label="Next set" icon="video-plus" onPress={question.open} />
+            <FloatingButton label="Next set" icon="video-plus" onPress={question.open} />
             {question.isOpen && (
                 <Dialog
                     title="Did the teams change sides?"

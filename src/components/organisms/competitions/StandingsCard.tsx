@@ -8,6 +8,7 @@ import { usePlayerNames } from '@/hooks/usePlayerNames'
 import type { Standing } from '@/statistics'
 import { SPACING } from '@/theme'
 import { formatCount, formatScore } from '@/utils/formatNumber'
+import { keepNamesUnbroken } from '@/utils/playerNames'
 
 export interface StandingsCardProps {
     standings: Standing[]
@@ -51,7 +52,7 @@ export function StandingsCard({ standings }: StandingsCardProps): JSX.Element {
                                 {index + 1}
                             </AppText>
                             <View style={styles.team}>
-                                <AppText variant="bodyStrong">{name}</AppText>
+                                <AppText variant="bodyStrong">{keepNamesUnbroken(name)}</AppText>
                                 <AppText variant="caption" tone="muted">
                                     {describeRecord(standing)}
                                 </AppText>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/atoms/AppText'
 import { Button } from '@/components/atoms/Button'
 import { FloatingButton } from '@/components/atoms/FloatingButton'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
@@ -47,7 +46,7 @@ export function TournamentOverview({ tournament, matches }: TournamentEntry): JS
     const standings = computeStandings(matches.flatMap(({ result }) => result ?? []))
     const summary = (
         <>
-            <AppText tone="muted">{describeCompetition(tournament)}</AppText>
+            <SectionLabel>{describeCompetition(tournament)}</SectionLabel>
             {standings.length > 0 && <StandingsCard standings={standings} />}
         </>
     )

@@ -40,7 +40,7 @@ export function Scoreboard({ teams }: ScoreboardProps): JSX.Element {
             accessible
             role="group"
             aria-label={`Score: ${teams.map(team => `${describeTeam(team)} ${team.score}`).join(', ')}`}
-            gap="md"
+            gap="sm"
         >
             {left}
             <AppText variant={scoreVariant} style={styles.score}>

@@ -2,6 +2,7 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
+import { useLayout } from '@/hooks/useLayout'
 import { RADIUS, SPACING, useTheme, type TextVariant } from '@/theme'
 import { getSubjectColor } from './reportSubject'
 import type { ReportTeam } from './Scoreboard'
@@ -32,10 +33,14 @@ export function ScoreboardTeam({
     isTrailing,
 }: ScoreboardTeamProps): JSX.Element {
     const theme = useTheme()
+    const { isNarrow } = useLayout()
     const hasColorLabel = team.label !== team.name
     const direction = isTrailing && styles.mirrored
     return (
-        <Row style={[styles.team, direction, hasColorLabel && styles.topAligned]}>
+        <Row
+            gap={isNarrow ? 'xs' : 'sm'}
+            style={[styles.team, direction, hasColorLabel && styles.topAligned]}
+        >
             {!hasColorLabel && (
                 <View style={[styles.stripe, { backgroundColor: getSubjectColor(theme, team) }]} />
             )}

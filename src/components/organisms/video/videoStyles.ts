@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native'
-import { applyOpacity, RADIUS } from '@/theme'
+import { applyOpacity, DARK_PALETTE, RADIUS } from '@/theme'
 
 export const VIDEO_BACKGROUND = '#000000'
-/** Dark enough for white text on the brightest video. */
-export const VIDEO_SCRIM = applyOpacity(VIDEO_BACKGROUND, 0.72)
+/** Dark enough for white text on the brightest video, and still visible on the black around it. */
+export const VIDEO_SCRIM = applyOpacity(DARK_PALETTE.surface, 0.88)
 
 export const videoStyles = StyleSheet.create({
     viewport: { flex: 1, overflow: 'hidden', backgroundColor: VIDEO_BACKGROUND },
