@@ -1,3 +1,4 @@
+import { DATABASE_PATH } from '../../dev/preview/devicePaths'
 import { expect, scene } from '../support/scene'
 import { createBackup, openSettings, pickBackup } from '../support/settings'
 
@@ -38,4 +39,13 @@ scene('settings with the sample season', async ({ app, page, capture }) => {
     await pickBackup(app, backupPath)
     await expect(page.getByText('Restore this backup?')).toBeVisible()
     await capture('settings-restore')
+
+    // The preview's writes wait for this lock, which is never released.
+    await page.evaluate(
+        name => void navigator.locks.request(name, () => new Promise(() => {})),
+        DATABASE_PATH,
+    )
+    await page.getByRole('button', { name: 'Restore', exact: true }).click()
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeDisabled()
+    await capture('settings-restoring')
 })

@@ -39,7 +39,7 @@ export function RestoreDialog({ preview, onClose }: RestoreDialogProps): JSX.Ele
         <ConfirmDialog
             title="Restore this backup?"
             message={`Nothing on this phone is changed or removed. The backup from ${date} adds:`}
-            confirmLabel={restore.isRunning ? 'Restoring…' : 'Restore'}
+            confirmLabel="Restore"
             isBusy={restore.isRunning}
             onConfirm={restore.run}
             onCancel={onClose}

@@ -67,7 +67,7 @@ export function NewSetForm({ initialSetup, orphanedFileName }: NewSetFormProps):
             {orphanedFileName === undefined ? (
                 <BottomBar>
                     <Button
-                        label={videoImport.isImporting ? 'Importing…' : 'Import video'}
+                        label={videoImport.isImporting ? 'Adding…' : 'Import video'}
                         variant="outlined"
                         isCompact
                         isBusy={videoImport.isImporting}
