@@ -41,10 +41,9 @@ scene('settings with the sample season', async ({ app, page, capture }) => {
     await capture('settings-restore')
 
     // The preview's writes wait for this lock, which is never released.
-    await page.evaluate(
-        name => void navigator.locks.request(name, () => new Promise(() => {})),
-        DATABASE_PATH,
-    )
+    await page.evaluate(name => {
+        void navigator.locks.request(name, () => new Promise(() => {}))
+    }, DATABASE_PATH)
     await page.getByRole('button', { name: 'Restore', exact: true }).click()
     await expect(page.getByRole('button', { name: 'Cancel' })).toBeDisabled()
     await capture('settings-restoring')

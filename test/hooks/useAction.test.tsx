@@ -38,7 +38,9 @@ test('two taps before the next render act once', async () => {
 test('a pending action is reported as running', async () => {
     const action = await renderAction(() => new Promise(jest.fn()))
 
-    await act(async () => void action.current.run())
+    await act(async () => {
+        action.current.run()
+    })
 
     expect(action.current.isRunning).toBe(true)
 })

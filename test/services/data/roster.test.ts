@@ -1,4 +1,4 @@
-import { buildTeams, playerFactory } from '../../factories'
+import { buildTeams } from '../../factories'
 import { createDoneSet, startTestApp, type TestApp } from './testApp'
 import { createPlayer } from '@/services/data/players/createPlayer'
 import { deletePlayer } from '@/services/data/players/deletePlayer'

@@ -1,7 +1,7 @@
 import type { Preferences } from '../../local/preferences'
 import type { AppContext } from '../appContext'
 
-export type { Preferences, ThemePreference } from '../../local/preferences'
+export type { Preferences, ThemePreference } from '@/services/local/preferences'
 
 /** `lastSetup` may name a player or a match that has been deleted since. */
 export function loadPreferences({ repositories }: AppContext): Promise<Preferences> {
