@@ -38,3 +38,23 @@ export const TYPE_SCALE = {
 } as const satisfies Record<string, TextStyle>
 
 export type TextVariant = keyof typeof TYPE_SCALE
+
+/** For text in a control or a narrow column, where a larger word would break in two. */
+export const COMPACT_MAX_FONT_SCALE = 1.4
+
+/** How far each variant follows the system font size. Large text is legible already. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+    display: 1.3,
+    heading: 1.3,
+    title: 1.6,
+    figureLarge: 1.3,
+    figure: 1.3,
+    figureSmall: 1.6,
+    name: 1.8,
+    body: 2,
+    bodyStrong: 2,
+    caption: 2,
+    captionStrong: 2,
+    overline: 1.6,
+    button: COMPACT_MAX_FONT_SCALE,
+}

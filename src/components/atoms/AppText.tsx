@@ -1,10 +1,6 @@
 import type { JSX } from 'react'
 import { Text, type TextProps } from 'react-native'
-import { TYPE_SCALE, useTheme, type Palette, type TextVariant } from '@/theme'
-
-/** Text of this size or more is legible already, so the system font size scales it less. */
-const LARGE_FONT_SIZE = 28
-const LARGE_FONT_MAX_SCALE = 1.3
+import { MAX_FONT_SCALES, TYPE_SCALE, useTheme, type Palette, type TextVariant } from '@/theme'
 
 export interface AppTextProps extends TextProps {
     variant?: TextVariant
@@ -26,7 +22,7 @@ export function AppText({
     const typeStyle = TYPE_SCALE[variant]
     return (
         <Text
-            maxFontSizeMultiplier={typeStyle.fontSize >= LARGE_FONT_SIZE ? LARGE_FONT_MAX_SCALE : 2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
             style={[typeStyle, { color: color ?? colors[tone], textAlign: align }, style]}
             {...textProps}
         />

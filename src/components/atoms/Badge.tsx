@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { createStyleHook, RADIUS, SPACING, type Palette } from '@/theme'
+import { COMPACT_MAX_FONT_SCALE, createStyleHook, RADIUS, SPACING, type Palette } from '@/theme'
 import { AppText } from './AppText'
 
 export interface BadgeProps {
@@ -12,7 +12,11 @@ export function Badge({ label, tone = 'muted' }: BadgeProps): JSX.Element {
     const styles = useStyles()
     return (
         <View style={styles.badge}>
-            <AppText variant="captionStrong" tone={tone}>
+            <AppText
+                variant="captionStrong"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                tone={tone}
+            >
                 {label}
             </AppText>
         </View>

@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
-import { createStyleHook, RADIUS, SPACING, TOUCH_TARGET } from '@/theme'
+import { COMPACT_MAX_FONT_SCALE, createStyleHook, RADIUS, SPACING, TOUCH_TARGET } from '@/theme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { Touchable } from './Touchable'
@@ -40,7 +40,13 @@ export function Chip({
             <View style={[styles.chip, isSelected && styles.selected]}>
                 {icon && <Icon name={icon} size={18} tone={tone} />}
                 {label !== '' && (
-                    <AppText style={styles.label} variant="bodyStrong" tone={tone} align="center">
+                    <AppText
+                        style={styles.label}
+                        variant="bodyStrong"
+                        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                        tone={tone}
+                        align="center"
+                    >
                         {label}
                     </AppText>
                 )}
@@ -51,7 +57,12 @@ export function Chip({
 
 const useStyles = createStyleHook(({ colors }) =>
     StyleSheet.create({
-        target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+        target: {
+            minHeight: TOUCH_TARGET,
+            minWidth: TOUCH_TARGET,
+            justifyContent: 'center',
+            paddingVertical: SPACING.xs,
+        },
         chip: {
             flexDirection: 'row',
             alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { StyleSheet } from 'react-native'
-import { SPACING, TOUCH_TARGET } from '@/theme'
+import { COMPACT_MAX_FONT_SCALE, SPACING, TOUCH_TARGET } from '@/theme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { Touchable } from './Touchable'
@@ -22,7 +22,12 @@ export function LinkButton({
     return (
         <Touchable aria-label={accessibilityLabel ?? label} onPress={onPress} style={styles.link}>
             {icon && <Icon name={icon} size={20} tone="link" />}
-            <AppText variant="bodyStrong" tone="link" style={styles.label}>
+            <AppText
+                variant="bodyStrong"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                tone="link"
+                style={styles.label}
+            >
                 {label}
             </AppText>
         </Touchable>

@@ -6,7 +6,7 @@ import { LinkButton } from '@/components/atoms/LinkButton'
 import { Row } from '@/components/atoms/Row'
 import type { StillFrame } from '@/hooks/calibration/useStillFrame'
 import type { Trim } from '@/hooks/calibration/useTrim'
-import { SPACING } from '@/theme'
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/theme'
 import type { TimeRange } from '@/types'
 import { formatVideoTime } from '@/utils/formatTime'
 import { Scrubber } from '../video/Scrubber'
@@ -42,7 +42,12 @@ export function TrimControls({ bounds, frame, trim }: TrimControlsProps): JSX.El
                     label="Start here"
                     onPress={() => trim.setStart(frame.tMs)}
                 />
-                <AppText variant="caption" tone="muted" aria-live="polite">
+                <AppText
+                    variant="caption"
+                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                    tone="muted"
+                    aria-live="polite"
+                >
                     {`${formatVideoTime(startMs)}–${formatVideoTime(endMs)}`}
                 </AppText>
                 <LinkButton

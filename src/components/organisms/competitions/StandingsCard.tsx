@@ -1,14 +1,17 @@
 import { Fragment, type JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Card } from '@/components/atoms/Card'
 import { Divider } from '@/components/atoms/Divider'
 import { Row } from '@/components/atoms/Row'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import type { Standing } from '@/statistics'
-import { SPACING } from '@/theme'
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/theme'
 import { formatCount, formatScore } from '@/utils/formatNumber'
 import { keepNamesUnbroken } from '@/utils/playerNames'
+
+const WINS_WIDTH = 32
+const GOALS_WIDTH = 52
 
 export interface StandingsCardProps {
     standings: Standing[]
@@ -22,16 +25,20 @@ function describeRecord(standing: Standing): string {
 
 export function StandingsCard({ standings }: StandingsCardProps): JSX.Element {
     const { joinPlayerNames } = usePlayerNames()
+    const columnScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE)
+    const numberColumn = { align: 'right', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE } as const
+    const winsColumn = { ...numberColumn, style: { minWidth: WINS_WIDTH * columnScale } }
+    const goalsColumn = { ...numberColumn, style: { minWidth: GOALS_WIDTH * columnScale } }
     return (
         <Card style={styles.card}>
             <Row>
                 <AppText role="heading" variant="title" style={styles.team}>
                     Standings
                 </AppText>
-                <AppText aria-hidden variant="caption" tone="muted" style={styles.wins}>
+                <AppText aria-hidden variant="caption" tone="muted" {...winsColumn}>
                     Wins
                 </AppText>
-                <AppText aria-hidden variant="caption" tone="muted" style={styles.goals}>
+                <AppText aria-hidden variant="caption" tone="muted" {...goalsColumn}>
                     Goals
                 </AppText>
             </Row>
@@ -52,15 +59,20 @@ export function StandingsCard({ standings }: StandingsCardProps): JSX.Element {
                                 {index + 1}
                             </AppText>
                             <View style={styles.team}>
-                                <AppText variant="bodyStrong">{keepNamesUnbroken(name)}</AppText>
+                                <AppText
+                                    variant="bodyStrong"
+                                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                                >
+                                    {keepNamesUnbroken(name)}
+                                </AppText>
                                 <AppText variant="caption" tone="muted">
                                     {describeRecord(standing)}
                                 </AppText>
                             </View>
-                            <AppText variant="figureSmall" style={styles.wins}>
+                            <AppText variant="figureSmall" {...winsColumn}>
                                 {standing.matchesWon}
                             </AppText>
-                            <AppText style={styles.goals}>{goals}</AppText>
+                            <AppText {...goalsColumn}>{goals}</AppText>
                         </Row>
                     </Fragment>
                 )
@@ -73,6 +85,4 @@ const styles = StyleSheet.create({
     card: { gap: SPACING.sm },
     rank: { minWidth: 18 },
     team: { flex: 1 },
-    wins: { minWidth: 32, textAlign: 'right' },
-    goals: { minWidth: 52, textAlign: 'right' },
 })

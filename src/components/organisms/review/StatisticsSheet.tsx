@@ -19,7 +19,7 @@ import { formatCountOfTotal, formatPercent } from '@/utils/formatNumber'
 import { TeamLabel } from './TeamLabel'
 
 const RATES: { label: string; getRate: (counts: Counts) => Rate }[] = [
-    { label: 'Attack conversion', getRate: getConversion },
+    { label: 'Conversion', getRate: getConversion },
     { label: 'Midfield passes', getRate: getPassSuccess },
     {
         label: 'Direct goals from midfield',

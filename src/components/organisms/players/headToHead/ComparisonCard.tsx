@@ -84,6 +84,7 @@ export function ComparisonCard({ teams, totals, filter }: ComparisonCardProps): 
                     <FigureRow
                         key={figure.label}
                         figure={figure}
+                        isStacked
                         entries={teams.map((team, index) => ({
                             subjectLabel: team.label,
                             value: values[index],

@@ -4,7 +4,14 @@ import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 import { Bar } from '@/components/charts/Bar'
 import type { Habit } from '@/statistics/profile'
-import { applyOpacity, createStyleHook, RADIUS, SPACING, useTheme } from '@/theme'
+import {
+    COMPACT_MAX_FONT_SCALE,
+    applyOpacity,
+    createStyleHook,
+    RADIUS,
+    SPACING,
+    useTheme,
+} from '@/theme'
 import { formatCount, formatInteger } from '@/utils/formatNumber'
 import { formatMarkedPercent } from '../profileText'
 import type { HabitText } from './scoutingText'
@@ -32,7 +39,12 @@ export function HabitTiles<Option extends string>({
                         accessible
                         style={[styles.tile, isFavorite && styles.favorite]}
                     >
-                        <AppText variant="captionStrong">{text.options[name].label}</AppText>
+                        <AppText
+                            variant="captionStrong"
+                            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                        >
+                            {text.options[name].label}
+                        </AppText>
                         <AppText variant="figure" tone={isFavorite ? 'accent' : 'text'}>
                             {formatMarkedPercent({ count: rate.total, total: habit.total })}
                         </AppText>
@@ -43,7 +55,12 @@ export function HabitTiles<Option extends string>({
                                 height={6}
                             />
                         </Row>
-                        <AppText variant="caption" tone="muted" align="center">
+                        <AppText
+                            variant="caption"
+                            tone="muted"
+                            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                            align="center"
+                        >
                             {formatCount(rate.total, ...text.units)}
                             {'\n'}
                             {formatInteger(rate.count)} {text.successLabel}

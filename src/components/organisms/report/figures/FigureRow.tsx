@@ -1,12 +1,14 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 import { Bar } from '@/components/charts/Bar'
-
-import { SPACING, TOUCH_TARGET } from '@/theme'
+import { COMPACT_MAX_FONT_SCALE, SPACING, TOUCH_TARGET } from '@/theme'
 import { Explainable } from './Explainable'
 import { describeValue, type FigureLabel, type FigureValue } from './figure'
+
+/** With less width for the font size, a label no longer fits between two values. */
+const MIN_CENTER_LABEL_WIDTH = 280
 
 export interface FigureEntry {
     subjectLabel: string
@@ -32,7 +34,9 @@ export function FigureRow({
     isStatic,
     hasBar = true,
 }: FigureRowProps): JSX.Element {
+    const { width, fontScale } = useWindowDimensions()
     const isComparison = entries.length > 1
+    const isLabelAbove = isComparison && width / fontScale < MIN_CENTER_LABEL_WIDTH
 
     const spokenValue = entries
         .map(({ subjectLabel, value }) =>
@@ -49,7 +53,11 @@ export function FigureRow({
             <View style={[isComparison && styles.comparedValue, layout]}>
                 <AppText variant="figureSmall">{value.text}</AppText>
                 {value.detail !== undefined && (
-                    <AppText variant="caption" tone="muted">
+                    <AppText
+                        variant="caption"
+                        tone="muted"
+                        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                    >
                         {value.detail}
                     </AppText>
                 )}
@@ -58,14 +66,17 @@ export function FigureRow({
     })
     return (
         <Explainable figure={figure} spokenValue={spokenValue} style={styles.row}>
+            {isLabelAbove && <AppText align="center">{figure.label}</AppText>}
             <Row gap="xs" isSpread>
                 {isComparison && first}
-                <AppText
-                    align={isComparison ? 'center' : 'left'}
-                    style={isComparison ? styles.centerLabel : styles.label}
-                >
-                    {figure.label}
-                </AppText>
+                {!isLabelAbove && (
+                    <AppText
+                        align={isComparison ? 'center' : 'left'}
+                        style={isComparison ? styles.centerLabel : styles.label}
+                    >
+                        {figure.label}
+                    </AppText>
+                )}
                 {second ?? first}
             </Row>
             {hasBar && (

@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
-import { SPACING } from '@/theme'
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/theme'
 import { Explainable } from './Explainable'
 import { describeValue, type FigureLabel, type FigureValue } from './figure'
 
@@ -31,13 +31,18 @@ export function FigureTiles({ tiles, align = 'left' }: FigureTilesProps): JSX.El
                     <AppText
                         variant="caption"
                         align={align}
-                        maxFontSizeMultiplier={1.3}
+                        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                         style={styles.label}
                     >
                         {figure.label}
                     </AppText>
                     {value.detail !== undefined && (
-                        <AppText variant="caption" tone="muted" align={align}>
+                        <AppText
+                            variant="caption"
+                            tone="muted"
+                            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                            align={align}
+                        >
                             {value.detail}
                         </AppText>
                     )}
