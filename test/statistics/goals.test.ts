@@ -107,6 +107,16 @@ it('an own goal counts in the score and in no conversion', () => {
     expect(getGoalSources(counts.A).opposingOwnGoals).toBe(1)
 })
 
+it('an own goal is not charged to a possession after which the scoring team had the ball', () => {
+    const { goals, counts } = deriveSteps(
+        ['B', 'midfield', 'pass'],
+        ['A', 'defense', 'clearance'],
+        ['A', 'attack', 'shot', { goal: { isOwnGoal: true } }],
+    )
+    expect(goals[0].possession).toBeNull()
+    expect(counts.B.midfield?.destinations).toEqual({ opposingDefense: 1 })
+})
+
 describe('the course of the score', () => {
     const summarize = (teams: string): ReturnType<typeof summarizeScoreCourse> =>
         summarizeScoreCourse([...teams].map(team => ({ team: team as Side })))

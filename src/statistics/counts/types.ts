@@ -2,11 +2,10 @@ import type { ByRod } from '@/types'
 import type { BallOrigin } from '../events/types'
 
 /** Raise it with any change to `Counts` or to a definition, so that cached counts are rebuilt. */
-export const STATISTICS_VERSION = 2
+export const STATISTICS_VERSION = 3
 
 /** The attacker holds the midfield and attack rods, the defender the goalie and defense rods. */
-export const ROLES = ['attack', 'defense'] as const
-export type Role = (typeof ROLES)[number]
+export type Role = 'attack' | 'defense'
 export type ByRole<T> = Record<Role, T>
 
 /** Counts by name. A missing name is zero. */

@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast'
 import { OPPOSING_SIDE, type Goal, type Side } from '@/types'
 import type { DerivedPossession } from './types'
 
@@ -19,21 +20,17 @@ export function isPlausibleSource(possession: DerivedPossession, goal: Goal): bo
 
 /**
  * Finds the source of `goal` among the possessions of the rally that it ended: the stored one while
- * it is plausible, otherwise the sending team's last.
+ * it is plausible, otherwise the sending team's last. An own goal has none if the scoring team had
+ * the ball after that.
  */
 export function findGoalSource(
     goal: Goal,
     rallyPossessions: readonly DerivedPossession[],
 ): DerivedPossession | null {
-    const side = getSendingSide(goal)
-    let lastOfSide: DerivedPossession | null = null
-    for (const possession of rallyPossessions) {
-        if (possession.id === goal.possessionId && isPlausibleSource(possession, goal)) {
-            return possession
-        }
-        if (possession.team === side) {
-            lastOfSide = possession
-        }
+    const stored = rallyPossessions.find(({ id }) => id === goal.possessionId)
+    if (stored && isPlausibleSource(stored, goal)) {
+        return stored
     }
-    return lastOfSide
+    const candidates = goal.isOwnGoal ? rallyPossessions.slice(-1) : rallyPossessions
+    return findLast(candidates, ({ team }) => team === getSendingSide(goal)) ?? null
 }
