@@ -1,5 +1,5 @@
 /** The rules allow a rod 15 s. The last bin also takes any longer wait. */
-export const MAX_HISTOGRAM_RANGE_MS = 15_000
+const MAX_HISTOGRAM_RANGE_MS = 15_000
 
 export interface HistogramScale {
     rangeMs: number

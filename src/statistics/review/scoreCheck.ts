@@ -1,3 +1,6 @@
+import { pairs } from 'd3-array'
+import findLast from 'lodash/findLast'
+import partition from 'lodash/partition'
 import {
     DEFAULT_GOALS_PER_LEG,
     OPPOSING_SIDE,
@@ -7,6 +10,7 @@ import {
     type Possession,
     type Side,
 } from '@/types'
+import { MAX_DEAD_BALL_MS, splitRallies } from '../events/rallySplitting'
 
 /** Sets are played to one of these, depending on the house or tournament rules. */
 const WINNING_SCORES = [5, 7, 10]
@@ -24,7 +28,7 @@ export interface UnexplainedRestart {
     /** The time and team of the goal that would explain the restart. */
     goalMs: number
     team: Side
-    /** The last candidate that was rejected in the rally before the restart. */
+    /** The rejected candidate that ended the play before the restart. */
     rejectedGoal: Goal | null
 }
 
@@ -38,25 +42,29 @@ export function findUnexplainedRestarts(
     possessions: readonly Possession[],
     goals: readonly Goal[],
 ): UnexplainedRestart[] {
-    const restarts: UnexplainedRestart[] = []
-    let rallyStartMs = -Infinity
-    possessions.forEach((possession, index) => {
-        if (index === 0 || !possession.isRestart || possession.rod !== 'midfield') return
-        const restartMs = possession.startMs
-        const rallyGoals = goals.filter(({ tMs }) => tMs >= rallyStartMs && tMs < restartMs)
-        rallyStartMs = restartMs
-        if (rallyGoals.some(goal => goal.state !== 'rejected')) return
-        const rejectedGoal = rallyGoals.at(-1) ?? null
-        const arrivalMs = Math.min(possessions[index - 1].endMs + BALL_FLIGHT_MS, restartMs - 1)
-        restarts.push({
-            id: possession.id,
+    const [rejectedGoals, otherGoals] = partition(goals, goal => goal.state === 'rejected')
+    const rallies = splitRallies(possessions, otherGoals)
+    return pairs(rallies).flatMap(([rally, nextRally]) => {
+        const serve = nextRally.possessions.at(0)
+        const lastPossession = rally.possessions.at(-1)
+        if (rally.goal || !lastPossession || serve?.rod !== 'midfield') return []
+
+        // Confirming an earlier candidate would leave the play after it unexplained.
+        const earliestMs = Math.max(rally.startMs, lastPossession.startMs - MAX_DEAD_BALL_MS)
+        const restartMs = serve.startMs
+        const rejectedGoal = findLast(
+            rejectedGoals,
+            ({ tMs }) => tMs > earliestMs && tMs < restartMs,
+        )
+        const arrivalMs = Math.min(lastPossession.endMs + BALL_FLIGHT_MS, restartMs - 1)
+        return {
+            id: serve.id,
             restartMs,
             goalMs: rejectedGoal?.tMs ?? arrivalMs,
-            team: rejectedGoal?.team ?? OPPOSING_SIDE[possession.team],
-            rejectedGoal,
-        })
+            team: rejectedGoal?.team ?? OPPOSING_SIDE[serve.team],
+            rejectedGoal: rejectedGoal ?? null,
+        }
     })
-    return restarts
 }
 
 /** The scores that end a set, in ascending order. A relay ends with its last leg. */

@@ -52,6 +52,24 @@ describe('findUnexplainedRestarts', () => {
         expect(restarts.map(restart => restart.restartMs)).toEqual([30_000])
     })
 
+    test('a rejected goal after which play went on is not the proposal', () => {
+        const goals = [goalFactory.build({ tMs: 2000, team: 'B', state: 'rejected' })]
+        const lastShot = possessionFactory.build({ startMs: 9000, endMs: 11_000 })
+        const longRally = [...possessions.slice(0, 2), lastShot, possessions[2]]
+
+        expect(findUnexplainedRestarts(longRally, goals)).toMatchObject([
+            { goalMs: 11_200, team: 'A', rejectedGoal: null },
+        ])
+    })
+
+    test('a goal whose serve was not seen does not explain the serve after the next rally', () => {
+        const goals = [goalFactory.build({ tMs: 7100 })]
+        const nextShot = possessionFactory.build({ startMs: 20_000, endMs: 22_000 })
+        const twoRallies = [...possessions.slice(0, 2), nextShot, buildServe(30_000, 'B')]
+
+        expect(findUnexplainedRestarts(twoRallies, goals)).toMatchObject([{ goalMs: 22_200 }])
+    })
+
     test('a restart from the defense follows a dead ball, not a goal', () => {
         const restart = possessionFactory.build({
             startMs: 15_000,
