@@ -13,6 +13,8 @@ export interface ConfirmDialogProps {
     isBusy?: boolean
     onConfirm: () => void
     onCancel: () => void
+    /** A tap outside, or Android's back. By default it cancels. */
+    onDismiss?: () => void
     children?: ReactNode
 }
 
@@ -23,12 +25,13 @@ export function ConfirmDialog({
     isBusy = false,
     onConfirm,
     onCancel,
+    onDismiss = onCancel,
     ...dialogProps
 }: ConfirmDialogProps): JSX.Element {
     return (
         <Dialog
             {...dialogProps}
-            onDismiss={isBusy ? noop : onCancel}
+            onDismiss={isBusy ? noop : onDismiss}
             actions={
                 <>
                     <Button

@@ -3,11 +3,11 @@ import type { LeaveGuard } from '@/hooks/useLeaveGuard'
 import { ConfirmDialog } from './ConfirmDialog'
 
 export interface DiscardDialogProps {
-    guard: LeaveGuard
+    guard: Pick<LeaveGuard, 'isAsking' | 'leave' | 'stay'>
     message: string
 }
 
-/** Asks before the user leaves a screen with unsaved edits. */
+/** Asks before the user leaves a screen or form with unsaved edits. */
 export function DiscardDialog({ guard, message }: DiscardDialogProps): JSX.Element | null {
     if (!guard.isAsking) return null
     return (

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import type { Point } from '@/types'
 
 /** A point may lie outside the frame by this share of it, as a corner behind a wall does. */
-export const MAX_FRAME_OVERSHOOT = 0.5
+const MAX_FRAME_OVERSHOOT = 0.5
 
 /** Points on a frame, as its fractions, that the user drags on the UI thread. */
 export interface DraggablePoints {

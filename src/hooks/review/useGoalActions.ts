@@ -1,10 +1,12 @@
+import isEqual from 'lodash/isEqual'
 import { useState } from 'react'
 import { v4 as createId } from 'uuid'
 import { useAction } from '@/hooks/useAction'
 import type { UnexplainedRestart } from '@/statistics/review'
+import { useDeleteGoalMutation, useSaveGoalMutation } from '@/store'
 import type { Goal, GoalState, SetRecord, Side } from '@/types'
-import { useGoalHistory } from './useGoalHistory'
 import type { ReviewSelection } from './useReviewSelection'
+import type { UndoHistory } from './useUndoHistory'
 
 /** A goal in the editor. A new one has no team until the user chooses it. */
 export interface GoalDraft extends Omit<Goal, 'team'> {
@@ -14,6 +16,7 @@ export interface GoalDraft extends Omit<Goal, 'team'> {
 export interface GoalActions {
     /** Null while the editor is closed. */
     draft: GoalDraft | null
+    hasDraftChanges: boolean
     startAdding: () => void
     startEditing: (goal: Goal) => void
     closeEditor: () => void
@@ -23,8 +26,6 @@ export interface GoalActions {
     decideGoal: (goal: Goal, state: GoalState) => void
     removeGoal: (goal: Goal) => void
     addRestartGoal: (restart: UnexplainedRestart) => void
-    canUndo: boolean
-    undo: () => void
 }
 
 function createManualGoal(tMs: number): Omit<Goal, 'team'> {
@@ -41,14 +42,39 @@ function createManualGoal(tMs: number): Omit<Goal, 'team'> {
 }
 
 /** What the user can do to goals. The selection moves only after a write has succeeded. */
-export function useGoalActions(record: SetRecord, selection: ReviewSelection): GoalActions {
+export function useGoalActions(
+    { set, goals }: SetRecord,
+    selection: ReviewSelection,
+    history: UndoHistory,
+): GoalActions {
     const { playback, inputLock } = selection
-    const { canUndo, changeGoal, undoChange } = useGoalHistory(record)
+    const [saveGoal] = useSaveGoalMutation()
+    const [deleteGoal] = useDeleteGoalMutation()
     const [draft, setDraft] = useState<GoalDraft | null>(null)
+    const [initialDraft, setInitialDraft] = useState<GoalDraft | null>(null)
+
+    /** Saves `goal`, or deletes it if null. Resolves to the set's goals afterwards. */
+    async function writeGoal(goalId: string, goal: Goal | null): Promise<Goal[]> {
+        const setId = set.id
+        const request = goal ? saveGoal({ setId, goal }) : deleteGoal({ setId, goalId })
+        return (await request.unwrap()).goals
+    }
+
+    /** `writeGoal`, as a change that can be undone. */
+    async function changeGoal(goalId: string, goal: Goal | null): Promise<Goal[]> {
+        const previousGoal = goals.find(({ id }) => id === goalId) ?? null
+        const savedGoals = await writeGoal(goalId, goal)
+        history.recordChange(async () => {
+            await writeGoal(goalId, previousGoal)
+            if (previousGoal) selection.playGoal(previousGoal)
+        })
+        return savedGoals
+    }
 
     function openEditor(goal: GoalDraft): void {
         playback.pauseAt(goal.tMs)
         inputLock.lock()
+        setInitialDraft(goal)
         setDraft(goal)
     }
 
@@ -70,13 +96,10 @@ export function useGoalActions(record: SetRecord, selection: ReviewSelection): G
         await changeGoal(goal.id, null)
         inputLock.lock()
     })
-    const undoing = useAction(async () => {
-        const restoredGoal = await undoChange()
-        if (restoredGoal) selection.playGoal(restoredGoal)
-    })
 
     return {
         draft,
+        hasDraftChanges: draft !== null && !isEqual(draft, initialDraft),
         startAdding: () =>
             openEditor({ ...createManualGoal(playback.clock.getTimeMs()), team: null }),
         startEditing: openEditor,
@@ -91,7 +114,5 @@ export function useGoalActions(record: SetRecord, selection: ReviewSelection): G
                 team,
                 state: 'confirmed',
             }),
-        canUndo,
-        undo: undoing.run,
     }
 }

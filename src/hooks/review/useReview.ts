@@ -7,6 +7,7 @@ import { useGoalActions, type GoalActions } from './useGoalActions'
 import { useLineupActions, type LineupActions } from './useLineupActions'
 import { useReviewSelection, type ReviewSelection } from './useReviewSelection'
 import { useSplit, type Split } from './useSplit'
+import { useUndoHistory, type UndoHistory } from './useUndoHistory'
 
 export interface Review {
     detail: SetDetail
@@ -15,6 +16,7 @@ export interface Review {
     statistics: SetStatistics
     pendingCount: number
     items: ReviewItem[]
+    history: UndoHistory
     selection: ReviewSelection
     goalActions: GoalActions
     lineupActions: LineupActions
@@ -23,7 +25,8 @@ export interface Review {
 
 /** All state of the Goal review screen. It lives above the layout, so a rotation keeps it. */
 export function useReview(detail: SetDetail, video: SetVideo): Review {
-    const selection = useReviewSelection(detail, video.fps)
+    const history = useUndoHistory()
+    const selection = useReviewSelection(detail, video.fps, history)
     const { playback, dismissedKeys } = selection
     const statistics = useMemo(
         () => deriveSetStatistics(detail, { includePending: true }),
@@ -39,8 +42,9 @@ export function useReview(detail: SetDetail, video: SetVideo): Review {
         statistics,
         pendingCount: detail.goals.filter(goal => goal.state === 'pending').length,
         items,
+        history,
         selection,
-        goalActions: useGoalActions(detail, selection),
+        goalActions: useGoalActions(detail, selection, history),
         lineupActions: useLineupActions(detail.set, playback.clock),
         split: useSplit(detail.set, playback),
     }

@@ -1,5 +1,7 @@
+import without from 'lodash/without'
 import { useState } from 'react'
 import { usePlayback, type Playback } from '@/hooks/playback/usePlayback'
+import { useInputLock, type InputLock } from '@/hooks/useInputLock'
 import {
     findNextPendingGoal,
     getGoalClip,
@@ -8,7 +10,7 @@ import {
 } from '@/statistics/review'
 import type { Goal, SetRecord } from '@/types'
 import { listOpenRestarts } from './reviewItems'
-import { useInputLock, type InputLock } from './useInputLock'
+import type { UndoHistory } from './useUndoHistory'
 
 export interface ReviewSelection {
     playback: Playback
@@ -23,10 +25,16 @@ export interface ReviewSelection {
     /** Plays the next pending goal, or else the first restart to check, given the saved `goals`. */
     advanceFrom: (decidedGoal: Goal, goals: Goal[]) => void
     dismissItem: (key: string) => void
+    /** Also plays the next restart to check. */
+    dismissRestart: (restart: UnexplainedRestart) => void
 }
 
 /** Which item of the review is selected, and the playback that shows it. */
-export function useReviewSelection(record: SetRecord, fps: number): ReviewSelection {
+export function useReviewSelection(
+    record: SetRecord,
+    fps: number,
+    history: UndoHistory,
+): ReviewSelection {
     const { set, possessions } = record
     const [firstGoal] = useState(() => record.goals.find(goal => goal.state === 'pending'))
     const playback = usePlayback(set, fps, firstGoal ? getGoalClip(firstGoal.tMs, set) : null)
@@ -42,6 +50,15 @@ export function useReviewSelection(record: SetRecord, fps: number): ReviewSelect
     function playRestart(restart: UnexplainedRestart): void {
         setSelectedKey(restart.id)
         playback.playClip(getRestartClip(restart, set))
+    }
+
+    function dismissItem(key: string): void {
+        inputLock.lock()
+        setDismissedKeys(keys => [...keys, key])
+        history.recordChange(() => {
+            setDismissedKeys(keys => without(keys, key))
+            setSelectedKey(key)
+        })
     }
 
     return {
@@ -60,9 +77,11 @@ export function useReviewSelection(record: SetRecord, fps: number): ReviewSelect
             else if (restart) playRestart(restart)
             else setSelectedKey(decidedGoal.id)
         },
-        dismissItem(key) {
-            inputLock.lock()
-            setDismissedKeys(keys => [...keys, key])
+        dismissItem,
+        dismissRestart({ id }) {
+            const [nextRestart] = listOpenRestarts(record, [...dismissedKeys, id])
+            dismissItem(id)
+            if (nextRestart) playRestart(nextRestart)
         },
     }
 }

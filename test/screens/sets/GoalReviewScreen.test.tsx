@@ -98,6 +98,31 @@ describe('decisions', () => {
     })
 })
 
+describe('score check', () => {
+    /** Rejecting the first goal leaves the serve after it unexplained. */
+    async function dismissRestart(): Promise<void> {
+        await openReview()
+        await pressButton('Reject goal at 00:35')
+        await pressButton('Confirm goal at 00:42')
+        await pressButton('No goal at 00:35')
+    }
+
+    test('No goal removes the restart', async () => {
+        await dismissRestart()
+
+        expect(screen.queryByTestId('restart-row')).not.toBeOnTheScreen()
+    })
+
+    test('Undo after No goal restores the restart and keeps the last decision', async () => {
+        await dismissRestart()
+
+        await pressButton('Undo')
+
+        expect(screen.getByText('2 of 2 checked')).toBeVisible()
+        expect(screen.getByTestId('restart-row')).toBeOnTheScreen()
+    })
+})
+
 describe('goal editor', () => {
     test('an edit changes the team, type, own-goal mark and time', async () => {
         const setId = await openReview()
@@ -160,6 +185,17 @@ describe('goal editor', () => {
         await pressButton('Back')
 
         expect(await screen.findByRole('button', { name: 'Finish review' })).toBeVisible()
+    })
+
+    test('Back asks before it discards an edit', async () => {
+        await openReview()
+        await pressButton('Edit goal')
+        await pressRadio(/^Red/)
+
+        await pressButton('Back')
+        await pressButton('Keep editing')
+
+        expect(screen.getByRole('radio', { name: /^Red/ })).toBeChecked()
     })
 })
 

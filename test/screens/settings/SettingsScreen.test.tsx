@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { createPlayer } from '@/services/data/players/createPlayer'
 import { startTestApp } from '../../services/data/testApp'
-import { pressButton, renderApp } from '../renderApp'
+import { pressBackdrop, pressButton, renderApp } from '../renderApp'
 
 const QUESTION = 'Did you save the backup?'
 
@@ -26,7 +26,7 @@ test('a backup with an unknown share result counts once the user confirms it', a
 test('a tap beside the question dismisses it and records no backup', async () => {
     await backUpWithUnknownResult()
 
-    await userEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }))
+    await pressBackdrop()
 
     expect(screen.queryByText(QUESTION)).toBeNull()
     expect(screen.getByText('No backup yet')).toBeVisible()

@@ -1,6 +1,7 @@
 import { useState, type JSX } from 'react'
-import { View, type ViewProps } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 import type { Capture } from '@/hooks/capture/useCapture'
+import { useInputLock } from '@/hooks/useInputLock'
 import { CaptureTool } from './CaptureTool'
 import { RecordButton } from './RecordButton'
 
@@ -23,18 +24,24 @@ export function CaptureControls({
     style,
 }: CaptureControlsProps): JSX.Element {
     const [isCountdownLong, setIsCountdownLong] = useState(false)
+    const inputLock = useInputLock()
     const countdownSeconds = isCountdownLong ? LONG_COUNTDOWN_SECONDS : SHORT_COUNTDOWN_SECONDS
     const isRecording = recording.state.phase === 'recording'
     const isRunning = isRecording || countdown.secondsLeft !== null
 
+    function startCountdown(): void {
+        inputLock.lock()
+        countdown.start(countdownSeconds)
+    }
+
     function getMainAction(): { label: string; onPress: () => void } {
         if (isRecording) return { label: 'Stop', onPress: () => recording.stop('user') }
         if (isRunning) return { label: 'Cancel countdown', onPress: countdown.cancel }
-        return { label: 'Record', onPress: () => countdown.start(countdownSeconds) }
+        return { label: 'Record', onPress: startCountdown }
     }
 
     return (
-        <View style={style}>
+        <View style={[style, inputLock.isLocked && styles.locked]}>
             <CaptureTool
                 icon="timer-outline"
                 caption={`${countdownSeconds} s`}
@@ -57,3 +64,7 @@ export function CaptureControls({
         </View>
     )
 }
+
+const styles = StyleSheet.create({
+    locked: { pointerEvents: 'none' },
+})

@@ -1,9 +1,11 @@
 import type { JSX } from 'react'
 import { Button } from '@/components/atoms/Button'
+import { DiscardDialog } from '@/components/molecules/DiscardDialog'
 import { useFullScreen } from '@/hooks/review/useFullScreen'
 import type { GoalDraft } from '@/hooks/review/useGoalActions'
 import { useReview } from '@/hooks/review/useReview'
 import { useBackAction } from '@/hooks/useBackAction'
+import { useCloseGuard } from '@/hooks/useCloseGuard'
 import { useLayout } from '@/hooks/useLayout'
 import { useToggle } from '@/hooks/useToggle'
 import type { SetVideo } from '@/services/data/recordings/loadSetVideo'
@@ -38,9 +40,10 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
     const finishDialog = useToggle()
     // The editor needs its panel, so it suspends full screen.
     const isFullScreen = fullScreen.isOpen && draft === null
+    const editorGuard = useCloseGuard(goalActions.hasDraftChanges, goalActions.closeEditor)
     useBackAction(
         isFullScreen || draft !== null,
-        draft ? goalActions.closeEditor : fullScreen.close,
+        draft ? editorGuard.requestClose : fullScreen.close,
     )
     const hasShortLabels = isNarrow || isLandscape || isUnfolded
 
@@ -112,6 +115,7 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
                 fullScreenActions={<FullScreenActions review={review} />}
                 {...(draft ? renderEditorParts(draft) : renderListParts())}
             />
+            <DiscardDialog guard={editorGuard} message="This goal has not been saved." />
             {split.atMs !== null && <SplitDialog record={detail} atMs={split.atMs} split={split} />}
             {statisticsSheet.isOpen && (
                 <StatisticsSheet review={review} onDismiss={statisticsSheet.close} />

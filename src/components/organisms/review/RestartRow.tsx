@@ -32,7 +32,7 @@ export function RestartRow({ restart, review, isCompact }: RestartRowProps): JSX
                     acceptLabel="Goal"
                     subject={`at ${formatVideoTime(restart.goalMs)}`}
                     isCompact={isCompact}
-                    onDecline={() => selection.dismissItem(restart.id)}
+                    onDecline={() => selection.dismissRestart(restart)}
                     onAccept={() => goalActions.addRestartGoal(restart)}
                 />
             }

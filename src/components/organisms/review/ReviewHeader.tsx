@@ -16,7 +16,8 @@ export interface ReviewHeaderProps {
 }
 
 export function ReviewHeader({ review }: ReviewHeaderProps): JSX.Element {
-    const { detail, video, pendingCount, selection, goalActions, lineupActions, split } = review
+    const { detail, video, pendingCount, history, selection, goalActions, lineupActions, split } =
+        review
     const { set, goals, setNumber } = detail
     const { isNarrow } = useLayout()
     const replaceScreen = useReplaceScreen()
@@ -62,8 +63,8 @@ export function ReviewHeader({ review }: ReviewHeaderProps): JSX.Element {
             <IconButton
                 icon="undo"
                 label="Undo"
-                isDisabled={!goalActions.canUndo || goalActions.draft !== null}
-                onPress={goalActions.undo}
+                isDisabled={!history.canUndo || goalActions.draft !== null}
+                onPress={history.undo}
             />
             <UnfinishedSetMenu
                 detail={detail}

@@ -3,7 +3,9 @@ import type { JSX } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import { TextField } from '@/components/atoms/TextField'
 import { ConfirmDialog } from '@/components/molecules/ConfirmDialog'
+import { DiscardDialog } from '@/components/molecules/DiscardDialog'
 import { useAction } from '@/hooks/useAction'
+import { useCloseGuard } from '@/hooks/useCloseGuard'
 import { hasDuplicateName } from '@/utils/nameSearch'
 import { playerSchema } from '@/services/validation'
 import {
@@ -31,7 +33,7 @@ export function PlayerNameDialog({
     const { data: players = [] } = useListPlayersQuery()
     const [createPlayer] = useCreatePlayerMutation()
     const [renamePlayer] = useRenamePlayerMutation()
-    const { control, handleSubmit, setError } = useForm({
+    const { control, handleSubmit, setError, formState } = useForm({
         resolver: zodResolver(formSchema),
         defaultValues: { name: initialName },
     })
@@ -44,36 +46,41 @@ export function PlayerNameDialog({
         }),
         error => setError('name', { message: getErrorMessage(error) }),
     )
+    const guard = useCloseGuard(formState.isDirty, onClose)
 
     return (
-        <ConfirmDialog
-            title={playerId ? 'Rename player' : 'New player'}
-            confirmLabel={playerId ? 'Save' : 'Add'}
-            onConfirm={() => save.run()}
-            onCancel={onClose}
-        >
-            <Controller
-                control={control}
-                name="name"
-                render={({ field, fieldState }) => (
-                    <TextField
-                        label="Name"
-                        value={field.value}
-                        error={fieldState.error?.message}
-                        warning={
-                            hasDuplicateName(players, field.value, playerId)
-                                ? DUPLICATE_WARNING
-                                : undefined
-                        }
-                        autoFocus
-                        autoCapitalize="words"
-                        autoCorrect={false}
-                        returnKeyType="done"
-                        onChangeText={field.onChange}
-                        onSubmitEditing={() => save.run()}
-                    />
-                )}
-            />
-        </ConfirmDialog>
+        <>
+            <ConfirmDialog
+                title={playerId ? 'Rename player' : 'New player'}
+                confirmLabel={playerId ? 'Save' : 'Add'}
+                onConfirm={() => save.run()}
+                onCancel={onClose}
+                onDismiss={guard.requestClose}
+            >
+                <Controller
+                    control={control}
+                    name="name"
+                    render={({ field, fieldState }) => (
+                        <TextField
+                            label="Name"
+                            value={field.value}
+                            error={fieldState.error?.message}
+                            warning={
+                                hasDuplicateName(players, field.value, playerId)
+                                    ? DUPLICATE_WARNING
+                                    : undefined
+                            }
+                            autoFocus
+                            autoCapitalize="words"
+                            autoCorrect={false}
+                            returnKeyType="done"
+                            onChangeText={field.onChange}
+                            onSubmitEditing={() => save.run()}
+                        />
+                    )}
+                />
+            </ConfirmDialog>
+            <DiscardDialog guard={guard} message="The name has not been saved." />
+        </>
     )
 }
