@@ -1,11 +1,11 @@
-import { GOAL_PARTS, type Counts } from './counts/types'
+import { GOAL_PARTS, type Counts, type GoalPart } from './counts/types'
+import { findHabit } from './habits'
+import { getLeadStrength, isSmallSample } from './significance'
 import { getConversion, summarizeAttack } from './summaries/attack'
 import { summarizeDefense } from './summaries/defense'
 import { getPassSuccess, summarizeMidfield } from './summaries/midfield'
 import type { Rate } from './summaries/rates'
 
-/** With fewer attempts, one ball moves a rate by 20 points or more. */
-export const MIN_FINDING_SAMPLE_COUNT = 6
 /** Each of two compared rates needs this many attempts. */
 const MIN_COMPARED_SAMPLE_COUNT = 5
 /** A smaller difference is not worth a change of play, however large the sample. */
@@ -61,7 +61,7 @@ type Evidence = Pick<Finding, 'rate' | 'comparedRate' | 'strength'>
 
 function testAbove(rate: Rate, referenceRatio: number): Evidence | null {
     const gap = rate.count / rate.total - referenceRatio
-    if (rate.total < MIN_FINDING_SAMPLE_COUNT || gap < MIN_RATIO_GAP) {
+    if (isSmallSample(rate) || gap < MIN_RATIO_GAP) {
         return null
     }
     const standardError = Math.sqrt((referenceRatio * (1 - referenceRatio)) / rate.total)
@@ -72,14 +72,6 @@ function testBelow(rate: Rate, referenceRatio: number): Evidence | null {
     const complement = { count: rate.total - rate.count, total: rate.total }
     const evidence = testAbove(complement, 1 - referenceRatio)
     return evidence && { ...evidence, rate }
-}
-
-/** By how many standard errors `rate` exceeds `comparedRate`. Both need a total above zero. */
-export function getLeadStrength(rate: Rate, comparedRate: Rate): number {
-    const gap = rate.count / rate.total - comparedRate.count / comparedRate.total
-    const pooledRatio = (rate.count + comparedRate.count) / (rate.total + comparedRate.total)
-    const variance = pooledRatio * (1 - pooledRatio) * (1 / rate.total + 1 / comparedRate.total)
-    return gap === 0 ? 0 : gap / Math.sqrt(variance)
 }
 
 function testAhead(rate: Rate, comparedRate: Rate): Evidence | null {
@@ -97,10 +89,6 @@ function isSupported(evidence: Evidence | null): evidence is Evidence {
     return evidence !== null && evidence.strength >= MIN_STRENGTH
 }
 
-export function isSmallSample({ total }: Pick<Rate, 'total'>): boolean {
-    return total < MIN_FINDING_SAMPLE_COUNT
-}
-
 /** Tests `getRate` against the opponent, and against the reference when neither team is ahead. */
 function testLevel(
     counts: Counts,
@@ -116,6 +104,15 @@ function testLevel(
     return { ahead, high: testAbove(rate, referenceRatio), low: testBelow(rate, referenceRatio) }
 }
 
+function testFavoriteGoalPart(goalParts: Record<GoalPart, Rate>): [FindingKind, Evidence | null][] {
+    const { favorite, total } = findHabit(GOAL_PARTS, goalParts)
+    if (favorite === null) {
+        return []
+    }
+    const share = { count: goalParts[favorite].total, total }
+    return [[`${favorite}Shooter`, testAbove(share, REFERENCE_RATIOS.goalPart)]]
+}
+
 function collectEvidence(counts: Counts, opposingCounts: Counts): [FindingKind, Evidence | null][] {
     const attack = summarizeAttack(counts)
     const { routes, directGoals } = summarizeMidfield(counts)
@@ -127,14 +124,7 @@ function collectEvidence(counts: Counts, opposingCounts: Counts): [FindingKind, 
         ['highConversion', conversion.high],
         ['lowConversion', conversion.low],
         ['lostWithoutShot', testAbove(attack.lostWithoutShot, REFERENCE_RATIOS.lostWithoutShot)],
-        ...GOAL_PARTS.map((part): [FindingKind, Evidence | null] => {
-            const share = { count: attack.goalParts[part].total, total: attack.shotSuccess.total }
-            const isMajority = share.count > share.total / 2
-            return [
-                `${part}Shooter`,
-                isMajority ? testAbove(share, REFERENCE_RATIOS.goalPart) : null,
-            ]
-        }),
+        ...testFavoriteGoalPart(attack.goalParts),
         ['betterPassing', passing.ahead],
         ['highPassSuccess', passing.high],
         ['lowPassSuccess', passing.low],

@@ -60,6 +60,19 @@ it('the wall is compared with the lane', () => {
     expect(findings.map(({ kind }) => kind)).toEqual(['betterWallPass'])
 })
 
+it.each([
+    [4, 1, []],
+    [9, 2, ['nearShooter']],
+])('%d shots at the near part and %d at each other give %j', (nearCount, otherCount, expected) => {
+    const buildShot = (y: number): Step => ['A', 'attack', 'shot', { to: { x: 1, y } }]
+    const { counts } = deriveSteps(
+        ...repeatSteps(nearCount, buildShot(0.62)),
+        ...repeatSteps(otherCount, buildShot(0.5), buildShot(0.38)),
+    )
+    const kinds = listFindings([counts.A]).map(({ kind }) => kind)
+    expect(kinds.filter(kind => kind.endsWith('Shooter'))).toEqual(expected)
+})
+
 it('key findings cover each topic before they repeat one', () => {
     const { counts } = deriveSteps(
         ...repeatSteps(20, ['A', 'attack', 'shot', { goal: {} }]),

@@ -1,8 +1,5 @@
-import { getLeadStrength, isSmallSample } from '../findings'
+import { getLeadStrength, isSmallSample, MIN_DIFFERENCE_STRENGTH } from '../significance'
 import type { Rate } from '../summaries/rates'
-
-/** In standard errors. Chance exceeds it, in either direction, about one time in ten. */
-export const MIN_DIFFERENCE_STRENGTH = 1.64
 
 export interface RateChange {
     /** The difference of the two rounded percentages, so that it matches the figures shown. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 import { Bar } from '@/components/charts/Bar'
-import type { Habit } from '@/statistics/profile'
+import type { Habit } from '@/statistics'
 import {
     COMPACT_MAX_FONT_SCALE,
     applyOpacity,

@@ -3,11 +3,11 @@ import {
     MIN_FINDING_SAMPLE_COUNT,
     MIN_TEMPO_SAMPLE_COUNT,
     type GoalPart,
+    type Habit,
     type PassRoute,
     type TempoScope,
     type TempoSummary,
 } from '@/statistics'
-import type { Habit } from '@/statistics/profile'
 import { formatCount } from '@/utils/formatNumber'
 import { formatSeconds, type Statement } from '../../report/reportText'
 import { describeMiddleHalf, formatSampleCount, TEMPO_SCOPE_TEXTS } from '../../report/tempoText'
