@@ -29,9 +29,8 @@ function createIconOption(name: IconName): BottomTabNavigationOptions['tabBarIco
 
 export function TabNavigator(): JSX.Element {
     const { colors } = useTheme()
-    const { isLandscape, isUnfolded } = useLayout()
+    const { isUnfolded, isShort } = useLayout()
     const insets = useSafeAreaInsets()
-    const isShort = isLandscape && !isUnfolded
     return (
         <Tab.Navigator
             screenOptions={({ route }) => ({

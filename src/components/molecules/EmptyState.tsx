@@ -28,8 +28,7 @@ export function EmptyState({
     children,
 }: EmptyStateProps): JSX.Element {
     const styles = useStyles()
-    const { isLandscape, isUnfolded } = useLayout()
-    const isWide = isLandscape || isUnfolded
+    const { isWide } = useLayout()
     const partStyle = [styles.part, isWide && styles.widePart]
     return (
         <ScrollView contentContainerStyle={[styles.content, isWide && styles.wideContent]}>

@@ -8,7 +8,7 @@ import { useCameraPermission } from './useCameraPermission'
 import { useCountdown, type Countdown } from './useCountdown'
 import { useForeground } from './useForeground'
 import { useFreeBytes } from './useFreeBytes'
-import { useRecording, type Recording, type StopReason } from './useRecording'
+import { useRecording, type RecordingSession, type StopReason } from './useRecording'
 
 /** Metering takes about a second, and the first frame, used for calibration, must be sharp. */
 const FOCUS_LOCK_SECONDS_LEFT = 1
@@ -30,7 +30,7 @@ export interface Capture {
     camera: CameraState
     freeBytes: number | null
     countdown: Countdown
-    recording: Recording
+    recording: RecordingSession
     requestPermission: () => void
     restartCamera: () => void
 }

@@ -25,7 +25,7 @@ export type RecordingState =
     | { phase: 'saved'; video: RecordedVideo; set: GameSet }
     | { phase: 'saveFailed'; video: RecordedVideo; error: unknown }
 
-export interface Recording {
+export interface RecordingSession {
     state: RecordingState
     start: (recorder: CameraRecorder) => void
     stop: (reason: StopReason) => void
@@ -34,7 +34,10 @@ export interface Recording {
 }
 
 /** Records a video and makes a set of it, however the recording ends. */
-export function useRecording(setup: SetSetup, waitForForeground: () => Promise<void>): Recording {
+export function useRecording(
+    setup: SetSetup,
+    waitForForeground: () => Promise<void>,
+): RecordingSession {
     const { files } = useServices()
     const showMessage = useMessage()
     const [createSet] = useCreateSetMutation()

@@ -2,9 +2,8 @@ import { useRef, useState, type RefObject } from 'react'
 import type { ViewInstance } from 'react-native'
 import { useMessage } from '@/hooks/useMessage'
 import { useServices } from '@/hooks/useServices'
-import { createShareText, type ShareSummary } from './shareText'
 
-export interface SummarySharing {
+export interface CardSharing {
     /** The card has to be mounted while this is true. */
     isSharing: boolean
     cardRef: RefObject<ViewInstance | null>
@@ -17,7 +16,8 @@ function waitForFrame(): Promise<void> {
     return new Promise(resolve => requestAnimationFrame(() => resolve()))
 }
 
-export function useShareSummary(summary: ShareSummary): SummarySharing {
+/** Shares an image of the view in `cardRef`, with `title` and `message`. */
+export function useCardSharing(title: string, message: string): CardSharing {
     const { sharing } = useServices()
     const showMessage = useMessage()
     const cardRef = useRef<ViewInstance>(null)
@@ -33,8 +33,8 @@ export function useShareSummary(summary: ShareSummary): SummarySharing {
             // Layout is reported before the native views are drawn.
             await waitForFrame()
             await sharing.openShareSheet({
-                title: summary.caption,
-                message: createShareText(summary),
+                title,
+                message,
                 filePaths: [await sharing.captureView(cardRef)],
                 mimeType: 'image/png',
             })

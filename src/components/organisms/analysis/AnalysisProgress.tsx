@@ -37,11 +37,9 @@ export interface AnalysisProgressProps {
 
 export function AnalysisProgress(props: AnalysisProgressProps): JSX.Element {
     const { set, fps, isComplete, onCancel } = props
-    const { isLandscape, isUnfolded } = useLayout()
+    const { isWide, isShort } = useLayout()
     const status = useTrackingProgress()
     const { progress, ballPosition } = status
-    const isWide = isLandscape || isUnfolded
-    const isShort = isLandscape && !isUnfolded
     const durationMs = set.endMs - set.startMs
     const totalCount = progress?.totalFrameCount ?? Math.round((durationMs * fps) / 1000)
     const frameCount = isComplete

@@ -27,11 +27,10 @@ export interface BallHintPickerProps {
 /** Lets the user point at the ball on one frame, from which the tracker learns its look. */
 export function BallHintPicker(props: BallHintPickerProps): JSX.Element {
     const { set, corners, video, onSaved, onClose } = props
-    const { isLandscape, isUnfolded, width } = useLayout()
+    const { width, isWide } = useLayout()
     const { frame, points, handles, markBall, save } = useBallHint(set, corners, onSaved)
     useBackAction(true, onClose)
     const aspectRatio = video.widthPx / video.heightPx
-    const isWide = isLandscape || isUnfolded
     const isMarked = points.length > 0
     const hasCloseUp = !isWide && aspectRatio > 1
     const hint = (

@@ -19,7 +19,7 @@ export interface CalibrationEditorProps {
 
 export function CalibrationEditor({ detail, video }: CalibrationEditorProps): JSX.Element {
     const navigation = useNavigation()
-    const { isLandscape, isUnfolded } = useLayout()
+    const { isWide } = useLayout()
     const calibration = useCalibration(detail.set, video)
     const { frame, draft, trim } = calibration
     const guard = useLeaveGuard(draft.hasChanges || trim.hasChanges)
@@ -35,7 +35,7 @@ export function CalibrationEditor({ detail, video }: CalibrationEditorProps): JS
         )
     }
 
-    const Layout = isLandscape || isUnfolded ? FullScreenCalibration : UprightCalibration
+    const Layout = isWide ? FullScreenCalibration : UprightCalibration
     const menu = (
         <UnfinishedSetMenu
             detail={detail}

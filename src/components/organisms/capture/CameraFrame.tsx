@@ -5,7 +5,7 @@ import type { Capture } from '@/hooks/capture/useCapture'
 import { useServices } from '@/hooks/useServices'
 import { createStyleHook, RADIUS, SPACING } from '@/theme'
 import type { CameraPosition } from '@/types'
-import { TableOutline } from './TableOutline'
+import { FramingGuide } from './FramingGuide'
 
 export interface CameraFrameProps {
     capture: Capture
@@ -21,7 +21,7 @@ export function CameraFrame({ capture, cameraPosition, style }: CameraFrameProps
     return (
         <View style={[styles.frame, style]}>
             {viewfinderProps && <Viewfinder {...viewfinderProps} />}
-            <TableOutline
+            <FramingGuide
                 cameraPosition={cameraPosition}
                 isDimmed={recording.state.phase !== 'idle'}
             />

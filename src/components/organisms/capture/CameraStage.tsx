@@ -33,8 +33,8 @@ export function CameraStage({
 }: CameraStageProps): JSX.Element {
     const navigation = useNavigation()
     useLightStatusBar()
-    const { isLandscape, isUnfolded } = useLayout()
-    const styles = isLandscape || isUnfolded ? wideStyles : tallStyles
+    const { isLandscape, isWide } = useLayout()
+    const styles = isWide ? wideStyles : tallStyles
     const isIdle =
         capture.recording.state.phase === 'idle' &&
         capture.countdown.secondsLeft === null &&

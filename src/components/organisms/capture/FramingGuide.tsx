@@ -18,13 +18,13 @@ const OUTLINES: Record<CameraPosition, { border: string; centerLine: string; goa
     },
 }
 
-export interface TableOutlineProps {
+export interface FramingGuideProps {
     cameraPosition: CameraPosition
     isDimmed: boolean
 }
 
 /** Shows where the playfield belongs. Like the viewfinder, it fits a 16:9 frame in its parent. */
-export function TableOutline({ cameraPosition, isDimmed }: TableOutlineProps): JSX.Element {
+export function FramingGuide({ cameraPosition, isDimmed }: FramingGuideProps): JSX.Element {
     const { colors } = useTheme()
     const { border, centerLine, goals } = OUTLINES[cameraPosition]
     return (

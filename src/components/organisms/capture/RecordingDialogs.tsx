@@ -1,13 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
-import type { Recording } from '@/hooks/capture/useRecording'
+import type { RecordingSession } from '@/hooks/capture/useRecording'
 import { removeSetupForm, replaceSetupWithCalibration } from '@/navigation/setupActions'
 import { RecordingErrorDialog } from './RecordingErrorDialog'
 import { RecordingLeaveGuard } from './RecordingLeaveGuard'
 import { RecordingSavedDialog } from './RecordingSavedDialog'
 
 export interface RecordingDialogsProps {
-    recording: Recording
+    recording: RecordingSession
 }
 
 /** The dialog of the recording's phase. It hides while the guide covers the screen. */

@@ -22,7 +22,7 @@ export interface ReportFilters {
     tempoScope: TempoScope
 }
 
-export interface ReportCardProps {
+export interface SectionCardProps {
     /** The subjects that the card shows: all of the report's, or the one of its pane. */
     subjects: readonly ReportSubject[]
     allSubjects: ReportSubjects
@@ -52,6 +52,6 @@ export function getMapColors(
     }
 }
 
-export function getSelectedSubject({ subjects, filters }: ReportCardProps): ReportSubject {
+export function getSelectedSubject({ subjects, filters }: SectionCardProps): ReportSubject {
     return subjects[filters.subjectIndex] ?? subjects[0]
 }

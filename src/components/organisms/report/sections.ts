@@ -19,7 +19,7 @@ import {
     RODS_FROM_FRONT,
 } from './figures/possessionFigures'
 import { createTopicRemarkLister, listKeyRemarks, type RemarkLister } from './remarks'
-import type { ReportCardProps } from './reportSubject'
+import type { SectionCardProps } from './reportSubject'
 
 export const SECTION_KEYS = [
     'overview',
@@ -32,7 +32,7 @@ export const SECTION_KEYS = [
 export type SectionKey = (typeof SECTION_KEYS)[number]
 
 export interface CardDefinition {
-    Card: ComponentType<ReportCardProps>
+    Card: ComponentType<SectionCardProps>
     /** The card shows one subject, and is repeated for two. */
     isPerSubject?: boolean
 }

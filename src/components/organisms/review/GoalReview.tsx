@@ -33,7 +33,7 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
     const { pendingCount, goalActions, split } = review
     const { playback, inputLock } = review.selection
     const { draft } = goalActions
-    const { isNarrow, isLandscape, isUnfolded } = useLayout()
+    const { isNarrow, isWide } = useLayout()
     const aspectRatio = video.widthPx / video.heightPx
     const fullScreen = useFullScreen(aspectRatio)
     const statisticsSheet = useToggle()
@@ -45,7 +45,7 @@ export function GoalReview({ detail, video, onFinish }: GoalReviewProps): JSX.El
         isFullScreen || draft !== null,
         draft ? editorGuard.requestClose : fullScreen.close,
     )
-    const hasShortLabels = isNarrow || isLandscape || isUnfolded
+    const hasShortLabels = isNarrow || isWide
 
     function askToFinish(): void {
         playback.pause()

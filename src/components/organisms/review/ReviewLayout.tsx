@@ -44,7 +44,7 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
     const { aspectRatio, isFullScreen, header, video, controls, list } = props
     const styles = useStyles()
     const layout = useLayout()
-    const isSideBySide = layout.isLandscape && !layout.isUnfolded
+    const isSideBySide = layout.isShort
     const isVideoFlexible = isSideBySide || isFullScreen
     const lockStyle = props.isLocked && styles.locked
 
@@ -83,7 +83,7 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
     }
 
     function renderFullScreenBar(): JSX.Element {
-        const isWide = isSideBySide || layout.isUnfolded
+        const { isWide } = layout
         return (
             <ThemeContext value={DARK_THEME}>
                 <View style={[isWide && styles.wideFullScreenBar, lockStyle]}>

@@ -5,7 +5,7 @@ import { formatCount, formatInteger } from '@/utils/formatNumber'
 import { CLEARANCE_FIGURES } from '../figures/defenseFigures'
 import { FigureList } from '../figures/FigureList'
 import { RODS_FROM_FRONT } from '../figures/possessionFigures'
-import type { ReportCardProps } from '../reportSubject'
+import type { SectionCardProps } from '../reportSubject'
 import { ReportCard } from './ReportCard'
 
 function describeInterceptions({ interceptedBy }: Clearances): string {
@@ -16,7 +16,7 @@ function describeInterceptions({ interceptedBy }: Clearances): string {
 }
 
 /** One subject's clearances, as three bars that sum to the total. */
-export function ClearanceCard({ subjects: [subject], allSubjects }: ReportCardProps): JSX.Element {
+export function ClearanceCard({ subjects: [subject], allSubjects }: SectionCardProps): JSX.Element {
     const clearances = getClearances(subject.counts)
     const hasOpponent = allSubjects.length > 1
     return (

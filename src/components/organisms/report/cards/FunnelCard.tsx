@@ -8,7 +8,7 @@ import { useTheme } from '@/theme'
 import { formatCount } from '@/utils/formatNumber'
 import { Explainable } from '../figures/Explainable'
 import type { FigureLabel } from '../figures/figure'
-import { getSubjectColor, type ReportCardProps } from '../reportSubject'
+import { getSubjectColor, type SectionCardProps } from '../reportSubject'
 import { SubjectSwatch } from '../SubjectSwatch'
 import { ReportCard } from './ReportCard'
 
@@ -29,7 +29,7 @@ function describeStages([balls, passes, arrived, goals]: number[]): string {
     return `${formatCount(balls, 'midfield ball')} led to ${formatCount(passes, 'pass', 'passes')}, of which ${arrived} arrived, and to ${formatCount(goals, 'goal')}.`
 }
 
-export function FunnelCard({ subjects, allSubjects }: ReportCardProps): JSX.Element {
+export function FunnelCard({ subjects, allSubjects }: SectionCardProps): JSX.Element {
     const theme = useTheme()
     const maxCount = Math.max(...allSubjects.map(({ counts }) => getStageCounts(counts)[0]))
     return (

@@ -6,13 +6,13 @@ import { CLEARANCES_KEPT } from '../figures/defenseFigures'
 import { FigureList } from '../figures/FigureList'
 import { FigureTiles } from '../figures/FigureTiles'
 import { PASS_SUCCESS } from '../figures/midfieldFigures'
-import type { ReportCardProps } from '../reportSubject'
+import type { SectionCardProps } from '../reportSubject'
 import { ReportCard } from './ReportCard'
 
 export const HEADLINE_FIGURES = [CONVERSION, PASS_SUCCESS, CLEARANCES_KEPT]
 
 /** The three main rates: bars for two teams, large figures for one subject. */
-export function HeadlineCard({ subjects }: Pick<ReportCardProps, 'subjects'>): JSX.Element {
+export function HeadlineCard({ subjects }: Pick<SectionCardProps, 'subjects'>): JSX.Element {
     if (subjects.length > 1) {
         return (
             <ReportCard title="Head to head">

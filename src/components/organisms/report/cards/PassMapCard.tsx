@@ -4,13 +4,13 @@ import { summarizeMidfield } from '@/statistics'
 import { useTheme } from '@/theme'
 import { FigureTiles } from '../figures/FigureTiles'
 import { ROUTE_FIGURES } from '../figures/midfieldFigures'
-import { getMapColors, getSelectedSubject, type ReportCardProps } from '../reportSubject'
+import { getMapColors, getSelectedSubject, type SectionCardProps } from '../reportSubject'
 import { formatRate } from '../reportText'
 import { MapLegend } from './MapLegend'
 import { ReportCard } from './ReportCard'
 import { SubjectChips } from './SubjectChips'
 
-export function PassMapCard(props: ReportCardProps): JSX.Element {
+export function PassMapCard(props: SectionCardProps): JSX.Element {
     const theme = useTheme()
     const subject = getSelectedSubject(props)
     const { routes, marks } = summarizeMidfield(subject.counts)

@@ -7,7 +7,7 @@ import { SPACING } from '@/theme'
 import type { ReportSubject } from '../reportSubject'
 import { SubjectSwatch } from '../SubjectSwatch'
 
-export interface ReportCardFrameProps {
+export interface ReportCardProps {
     title: string
     /** Puts the subject's color before the title. */
     subject?: ReportSubject
@@ -24,7 +24,7 @@ export function ReportCard({
     accessory,
     style,
     children,
-}: ReportCardFrameProps): JSX.Element {
+}: ReportCardProps): JSX.Element {
     return (
         <Card style={[styles.card, style]}>
             <Row isSpread style={styles.header}>

@@ -9,7 +9,7 @@ import {
     createOriginFigures,
     RODS_FROM_FRONT,
 } from '../figures/possessionFigures'
-import type { ReportCardProps } from '../reportSubject'
+import type { SectionCardProps } from '../reportSubject'
 import { ReportCard } from './ReportCard'
 
 /** How the chosen rod got its balls, and where it lost them to. */
@@ -18,7 +18,7 @@ export function RodFlowCard({
     allSubjects,
     filters,
     onFiltersChange,
-}: ReportCardProps): JSX.Element {
+}: SectionCardProps): JSX.Element {
     const labels = useLayout().isNarrow ? SHORT_ROD_LABELS : ROD_LABELS
     return (
         <ReportCard title="Won and lost">

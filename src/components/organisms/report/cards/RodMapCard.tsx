@@ -1,12 +1,12 @@
 import type { JSX } from 'react'
-import type { ReportCardProps } from '../reportSubject'
+import type { SectionCardProps } from '../reportSubject'
 import { SubjectRodMap } from '../SubjectRodMap'
 import { ReportCard } from './ReportCard'
 
 export function RodMapCard({
     subjects,
     allSubjects,
-}: Pick<ReportCardProps, 'subjects' | 'allSubjects'>): JSX.Element {
+}: Pick<SectionCardProps, 'subjects' | 'allSubjects'>): JSX.Element {
     return (
         <ReportCard title="Rod by rod" accessory="Balls played">
             <SubjectRodMap subjects={subjects} allSubjects={allSubjects} />

@@ -8,7 +8,7 @@ import { useTheme } from '@/theme'
 import { formatCount } from '@/utils/formatNumber'
 import { createRateValue, type FigureLabel } from '../figures/figure'
 import { FigureTiles } from '../figures/FigureTiles'
-import { getMapColors, getSelectedSubject, type ReportCardProps } from '../reportSubject'
+import { getMapColors, getSelectedSubject, type SectionCardProps } from '../reportSubject'
 import { MapLegend } from './MapLegend'
 import { ReportCard } from './ReportCard'
 import { SubjectChips } from './SubjectChips'
@@ -30,7 +30,7 @@ const GOAL_PART_LABELS: Record<GoalPart, FigureLabel> = {
     },
 }
 
-export function ShotMapCard(props: ReportCardProps): JSX.Element {
+export function ShotMapCard(props: SectionCardProps): JSX.Element {
     const theme = useTheme()
     const subject = getSelectedSubject(props)
     const { goalParts, marks } = summarizeAttack(subject.counts)

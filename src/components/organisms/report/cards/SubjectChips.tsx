@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate'
 import type { JSX } from 'react'
 import { ChipGroup } from '@/components/molecules/ChipGroup'
-import type { ReportCardProps } from '../reportSubject'
+import type { SectionCardProps } from '../reportSubject'
 
 /** Two chips of this length fit side by side on a small phone. */
 const MAX_LABEL_LENGTH = 15
@@ -11,7 +11,7 @@ export function SubjectChips({
     subjects,
     filters,
     onFiltersChange,
-}: ReportCardProps): JSX.Element | null {
+}: SectionCardProps): JSX.Element | null {
     if (subjects.length === 1) {
         return null
     }

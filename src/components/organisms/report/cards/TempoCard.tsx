@@ -7,7 +7,7 @@ import { getHistogramScale, summarizeTempo } from '@/statistics'
 import { createStyleHook, SPACING, useTheme } from '@/theme'
 import { FigureTiles } from '../figures/FigureTiles'
 import { createTempoTiles, createWaitTiles } from '../figures/tempoFigures'
-import { getSubjectColor, type ReportCardProps } from '../reportSubject'
+import { getSubjectColor, type SectionCardProps } from '../reportSubject'
 import {
     describeMiddleHalf,
     formatQuartiles,
@@ -22,7 +22,7 @@ export function TempoCard({
     subjects: [subject],
     allSubjects,
     filters: { tempoScope: scope },
-}: ReportCardProps): JSX.Element {
+}: SectionCardProps): JSX.Element {
     const theme = useTheme()
     const styles = useStyles()
     const tempos = allSubjects.map(({ counts }) => summarizeTempo(counts, scope))

@@ -1,7 +1,7 @@
 import type { ComponentType, JSX } from 'react'
 import type { Figure } from '../figures/figure'
 import { FigureList } from '../figures/FigureList'
-import type { ReportCardProps } from '../reportSubject'
+import type { SectionCardProps } from '../reportSubject'
 import { ReportCard } from './ReportCard'
 
 /** Returns a card that is a title and a list of figures; `emptyText` is as in `FigureList`. */
@@ -9,8 +9,8 @@ export function createFigureCard(
     title: string,
     figures: readonly Figure[],
     emptyText?: string,
-): ComponentType<ReportCardProps> {
-    return function FigureCard({ subjects, allSubjects }: ReportCardProps): JSX.Element {
+): ComponentType<SectionCardProps> {
+    return function FigureCard({ subjects, allSubjects }: SectionCardProps): JSX.Element {
         return (
             <ReportCard title={title}>
                 <FigureList

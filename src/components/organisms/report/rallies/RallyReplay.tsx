@@ -11,7 +11,7 @@ import { SPACING } from '@/theme'
 import type { SetReportData } from '../set/setReportData'
 import { PossessionLine } from './PossessionLine'
 import type { RallyItem } from './rallyText'
-import { useReplay } from './useReplay'
+import { useReplay } from '@/hooks/report/useReplay'
 
 /** Leaves room for Play again under the table on a phone in landscape. */
 const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.85

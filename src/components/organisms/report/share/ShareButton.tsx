@@ -2,11 +2,11 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { IconButton } from '@/components/atoms/IconButton'
+import { useCardSharing } from '@/hooks/report/useCardSharing'
 import { useLayout } from '@/hooks/useLayout'
 import { createStyleHook, RADIUS, SPACING } from '@/theme'
 import { ShareCard } from './ShareCard'
-import type { ShareSummary } from './shareText'
-import { useShareSummary } from './useShareSummary'
+import { createShareText, type ShareSummary } from './shareText'
 
 const CARD_WIDTH = 368
 
@@ -18,7 +18,10 @@ export interface ShareButtonProps {
 export function ShareButton({ summary }: ShareButtonProps): JSX.Element {
     const styles = useStyles()
     const { width } = useLayout()
-    const { isSharing, cardRef, startSharing, shareCard } = useShareSummary(summary)
+    const { isSharing, cardRef, startSharing, shareCard } = useCardSharing(
+        summary.caption,
+        createShareText(summary),
+    )
     const cardWidth = Math.min(CARD_WIDTH, width - SPACING.lg)
     return (
         <>

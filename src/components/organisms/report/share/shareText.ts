@@ -12,7 +12,7 @@ export interface ShareSummary {
     detail?: string
 }
 
-function compareRates(teams: ReportTeams, getRate: (counts: Counts) => Rate): string {
+function formatRatePair(teams: ReportTeams, getRate: (counts: Counts) => Rate): string {
     return teams
         .map(({ counts }) => getRate(counts))
         .map(rate => `${formatPercent(rate.count, rate.total)} (${formatRate(rate)})`)
@@ -24,8 +24,8 @@ export function createShareText({ caption, teams, detail }: ShareSummary): strin
     const result = `${describeTeam(left)} ${formatScore(left.score, right.score)} ${describeTeam(right)}`
     const figures = hasRodStatistics(teams)
         ? [
-              `Conversion: ${compareRates(teams, getConversion)}`,
-              `Midfield passes: ${compareRates(teams, getPassSuccess)}`,
+              `Conversion: ${formatRatePair(teams, getConversion)}`,
+              `Midfield passes: ${formatRatePair(teams, getPassSuccess)}`,
           ]
         : []
     return [result, ...(detail ? [detail] : []), caption, ...figures].join('\n')
