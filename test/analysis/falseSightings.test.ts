@@ -33,6 +33,16 @@ describe('a false sighting', () => {
         ).toMatchObject([{ type: 'normal' }])
     })
 
+    it('that leaves the goal after a slow ball does not make it an in-and-out', () => {
+        const builder = buildAttack()
+            .playTo(1220, 1.4)
+            .moveTo(1080, 60, 3)
+            .restartAt(ROD_MM.midfieldB)
+        expect(builder.holdAndPassTo(ROD_MM.attackB).analyze().goals).toMatchObject([
+            { type: 'normal' },
+        ])
+    })
+
     it('that moves like a ball does not hide the goal before it', () => {
         const builder = addGoalAndSighting(ROD_MM.attackB, 100)
             .wait(1500)

@@ -85,6 +85,13 @@ describe('a possession', () => {
         expect(listRods(analysis)).toEqual(['A midfield', 'A attack', 'B goalie'])
     })
 
+    it('goes to the rod that hides an intercepted pass and plays it back unseen', () => {
+        const builder = new TrackBuilder(ROD_MM.midfieldA).wait(1000).playTo(610, 2)
+        builder.playTo(ROD_MM.midfieldB, 2, HIDDEN).wait(700, HIDDEN)
+        builder.playTo(ROD_MM.midfieldA, 2, HIDDEN).wait(500).moveTo(ROD_MM.midfieldA, 100, 0.5)
+        expect(listRods(builder.analyze())).toEqual(['A midfield', 'B midfield', 'A midfield'])
+    })
+
     it('is not given for a ball that rolls on while hidden', () => {
         const builder = new TrackBuilder(ROD_MM.midfieldA).wait(1000).playTo(760, 0.4)
         builder.playTo(900, 0.4, HIDDEN).playTo(ROD_MM.goalieB, 0.4).wait(500)

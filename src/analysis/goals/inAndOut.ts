@@ -14,10 +14,12 @@ import {
     GOAL_LINE_MARGIN_MM,
     POST_MARGIN_MM,
     type GoalTrajectory,
+    type TrajectoryKind,
 } from './trajectory'
 
 /** A slower ball does not bounce out of a goal. */
 const MIN_IN_AND_OUT_SPEED_MPS = 2
+const MIN_ROLLING_SAMPLE_COUNT = 3
 /** The travel before and after a turn that tells it from noise and from dribbling. */
 const MIN_TRAVEL_MM = 70
 /** Of the samples after the turn, this many steps must lead away from the goal. */
@@ -46,6 +48,29 @@ function findTurnIndexes(path: BallPath, range: IndexRange, team: Side): number[
     return turnIndexes
 }
 
+/** Whether several frames show the ball rolling across the goal area, up to the end of `range`. */
+function hasSlowApproach(
+    path: BallPath,
+    { firstIndex, lastIndex }: IndexRange,
+    team: Side,
+): boolean {
+    const areaIndexes: number[] = []
+    for (let index = lastIndex; index >= firstIndex; index--) {
+        const distanceMm = computeGoalDistanceMm(path.xMm[index], team)
+        if (distanceMm > GOAL_AREA_DEPTH_MM + GOAL_LINE_MARGIN_MM) {
+            break
+        }
+        if (distanceMm > GOAL_LINE_MARGIN_MM) {
+            areaIndexes.push(index)
+        }
+    }
+    if (areaIndexes.length < MIN_ROLLING_SAMPLE_COUNT) {
+        return false
+    }
+    const { x } = computeVelocityMps(path, areaIndexes[areaIndexes.length - 1], areaIndexes[0])
+    return x * ATTACK_DIRECTIONS[team] < MIN_IN_AND_OUT_SPEED_MPS
+}
+
 /** Whether the ball is seen moving away after the turn at the start of `range`, not just elsewhere. */
 function hasReturnFlight(path: BallPath, range: IndexRange, team: Side): boolean {
     const lastIndex = Math.min(range.lastIndex, range.firstIndex + RETURN_SAMPLE_COUNT)
@@ -58,29 +83,42 @@ function hasReturnFlight(path: BallPath, range: IndexRange, team: Side): boolean
     return returningStepCount >= MIN_RETURNING_STEP_COUNT
 }
 
+function classifyTurn(path: BallPath, index: number, distanceMm: number): TrajectoryKind {
+    if (isInsideGoal(getPositionMm(path, index))) {
+        return 'reboundedFromGoal'
+    }
+    return distanceMm <= GOAL_LINE_MARGIN_MM ? 'reboundedFromLine' : 'reboundedNearLine'
+}
+
 /**
- * Lists the fast turns at the goal mouth in `range` that could be goals for `team`. One without a
- * return flight is a normal goal after which the tracker saw another object.
+ * Lists the turns at the goal mouth in `range` that could be goals for `team`. One with a slow
+ * approach or without a return flight is a normal goal, after which the tracker saw another object.
  */
 export function findInAndOuts(path: BallPath, range: IndexRange, team: Side): GoalTrajectory[] {
     return findTurnIndexes(path, range, team).flatMap(index => {
-        const rebound = estimateRebound(path, range, index, ATTACK_DIRECTIONS[team])
-        const distanceMm = computeGoalDistanceMm(rebound.positionMm.x, team)
-        if (
-            (rebound.incomingSpeedMps < MIN_IN_AND_OUT_SPEED_MPS && distanceMm > 0) ||
-            distanceMm > GOAL_AREA_DEPTH_MM ||
-            computeMissMm(rebound.positionMm.y) > POST_MARGIN_MM
-        ) {
+        const { tMs, positionMm, incomingSpeedMps } = estimateRebound(
+            path,
+            range,
+            index,
+            ATTACK_DIRECTIONS[team],
+        )
+        const distanceMm = computeGoalDistanceMm(positionMm.x, team)
+        if (distanceMm > GOAL_AREA_DEPTH_MM || computeMissMm(positionMm.y) > POST_MARGIN_MM) {
             return []
         }
-        const estimatedKind =
-            distanceMm <= GOAL_LINE_MARGIN_MM ? 'reboundedFromLine' : 'reboundedNearLine'
+        const isInAndOut =
+            !hasSlowApproach(path, { ...range, lastIndex: index }, team) &&
+            hasReturnFlight(path, { ...range, firstIndex: index }, team)
+        const isFastInAndOut = isInAndOut && incomingSpeedMps >= MIN_IN_AND_OUT_SPEED_MPS
+        if (distanceMm > 0 && !isFastInAndOut) {
+            return []
+        }
         return {
-            kind: isInsideGoal(getPositionMm(path, index)) ? 'reboundedFromGoal' : estimatedKind,
-            type: hasReturnFlight(path, { ...range, firstIndex: index }, team) ? 'inOut' : 'normal',
+            kind: classifyTurn(path, index, distanceMm),
+            type: isInAndOut ? 'inOut' : 'normal',
             team,
-            tMs: rebound.tMs,
-            crossingMm: { x: getGoalLineMm(team), y: rebound.positionMm.y },
+            tMs,
+            crossingMm: { x: getGoalLineMm(team), y: positionMm.y },
         }
     })
 }

@@ -25,8 +25,8 @@ const MAX_RESTING_SPEED_MPS = 0.08
 const MAX_DRIBBLING_SPEED_MPS = 0.5
 /** A ball that keeps this share of its speed across a gap rolled through it. */
 const MIN_ROLLING_RATIO = 0.5
-/** The speed assumed for a strike that fewer than two frames show. */
-const UNSEEN_STRIKE_SPEED_MPS = 6
+/** The speed assumed for a strike that fewer than two frames show: between a pass and a shot. */
+const UNSEEN_STRIKE_SPEED_MPS = 4.5
 /** A hidden ball that reappears this far along the table has left its rod. */
 const MIN_STRIKE_JUMP_MM = 80
 /** A ball is caught within this distance of a rod's axis. */
@@ -88,7 +88,7 @@ function findCatchXMm(edge: GapEdge): number {
 /** Follows the ball from `edge` into the gap until it is at `xMm`, after a rebound if need be. */
 function extrapolateEdge(edge: GapEdge, xMm: number): Sample {
     const distanceMm = xMm - edge.xMm
-    const isDirect = distanceMm * edge.velocityMps.x > 0
+    const isDirect = distanceMm * edge.velocityMps.x > 0 && !isResting(edge)
     const travelMs = Math.abs(
         distanceMm / (isDirect ? edge.velocityMps.x : UNSEEN_STRIKE_SPEED_MPS),
     )
@@ -111,12 +111,11 @@ function isHeldInGap(before: GapEdge, after: GapEdge): boolean {
     return isAhead && isBrief && !isResting(before) && isResting(after)
 }
 
-/** Whether the ball left a rod, and is next seen still arriving back at it. */
-function isJustReturned(before: GapEdge, after: GapEdge): boolean {
-    const direction = getSign(before.velocityMps.x)
+/** Whether the ball was struck toward another rod, and is next seen back where it came from. */
+function isReturned(before: GapEdge, after: GapEdge): boolean {
     return (
-        (after.xMm - before.xMm) * direction < 0 &&
-        after.velocityMps.x * direction >= MAX_DRIBBLING_SPEED_MPS / 2
+        Math.abs(before.velocityMps.x) >= MIN_STRIKE_SPEED_MPS &&
+        (after.xMm - before.xMm) * before.velocityMps.x < 0
     )
 }
 
@@ -129,7 +128,7 @@ function estimateRestSamples(before: GapEdge, after: GapEdge): Sample[] {
     if (isRolling || (isResting(before) && isResting(after))) {
         return []
     }
-    const restingEdge = (isJustReturned(before, after) ? [before] : [before, after]).find(isResting)
+    const restingEdge = isReturned(before, after) ? undefined : [before, after].find(isResting)
     // The first rod catches a pass, but a shot may get past several.
     const isShot = Math.abs(before.velocityMps.x) >= MIN_SHOT_SPEED_MPS
     const xMm = restingEdge?.xMm ?? findCatchXMm(isShot ? after : before)

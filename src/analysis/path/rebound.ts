@@ -5,6 +5,9 @@ import { measureLocalVelocity } from './motion'
 
 /** A wall or a figure returns the ball at about half its speed, or less. */
 const MAX_RESTITUTION = 0.5
+/** A ball that is at the same x on both sides of such a gap was held there. */
+const MIN_HOLD_MS = 150
+const MAX_HOLD_TRAVEL_MM = 10
 const VELOCITY_DISTANCE_MM = 40
 const VELOCITY_WINDOW_MS = 60
 
@@ -31,7 +34,8 @@ function intersectFlights(
     const advanceMm = (path.xMm[index + 1] - path.xMm[index]) * direction
     const speedSumMps = incomingSpeedMps + outgoingSpeedMps
     const returnMs = speedSumMps > 0 ? (incomingSpeedMps * gapMs - advanceMm) / speedSumMps : 0
-    const clampedReturnMs = Math.min(gapMs, Math.max(0, returnMs))
+    const isHeld = gapMs >= MIN_HOLD_MS && Math.abs(advanceMm) <= MAX_HOLD_TRAVEL_MM
+    const clampedReturnMs = isHeld ? 0 : Math.min(gapMs, Math.max(0, returnMs))
     return {
         tMs: path.timesMs[index + 1] - clampedReturnMs,
         positionMm: {
