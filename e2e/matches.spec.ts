@@ -52,6 +52,18 @@ test('a new match can be created from the empty state', async ({ app, page }) =>
     await expect(page.getByRole('heading', { name: 'Club night' })).toBeVisible()
 })
 
+test('a tap on a day of the calendar sets the date', async ({ app, page }) => {
+    await page.clock.install({ time: Date.UTC(2026, 2, 20) })
+    await app.start()
+    await page.getByRole('tab', { name: 'Matches' }).click()
+    await page.getByRole('button', { name: 'New match' }).click()
+
+    await page.getByRole('button', { name: 'Date:' }).click()
+    await page.getByTestId('react-native-paper-dates-day-2026-2-14').click()
+
+    await expect(page.getByRole('button', { name: 'Date: 14 Mar 2026' })).toBeVisible()
+})
+
 test('a failed write keeps the typed name', async ({ app, page }) => {
     await app.start()
     await page.getByRole('tab', { name: 'Matches' }).click()

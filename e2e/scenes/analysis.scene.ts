@@ -7,12 +7,14 @@ scene('analysis in progress', async ({ app, page, capture }) => {
     // Pausing holds the progress still while every size is captured.
     await app.updateDevice({ isForeground: false })
     await capture('analysis-paused')
+    await getButton(page, 'Back').click()
+    await capture('analysis-stop')
 })
 
 scene('analysis failed', async ({ app, page, capture }) => {
     await openSampleSet(app, 'failed')
     await capture('analysis-failed')
     await page.getByRole('button', { name: 'Tap the ball and analyze again' }).click()
-    await getButton(page, 'Mark the ball').click()
+    await getButton(page, 'Mark the ball').click({ timeout: ANALYSIS_TIMEOUT_MS })
     await capture('analysis-ball-hint')
 })

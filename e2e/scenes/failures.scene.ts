@@ -2,7 +2,9 @@ import { createReadStream } from 'node:fs'
 import { VIDEO_DIRECTORY } from '../../dev/preview/devicePaths'
 import { openCapture, pressButton, startRecording } from '../support/capture'
 import { openPlayersTab } from '../support/players'
-import { scene } from '../support/scene'
+import { chooseMenuItem } from '../support/review'
+import { expect, scene } from '../support/scene'
+import { openReport } from '../support/setReport'
 import { SAMPLE_VIDEO_PATH } from '../support/videos'
 
 scene('a failed start', async ({ app, page, capture }) => {
@@ -12,16 +14,25 @@ scene('a failed start', async ({ app, page, capture }) => {
     await capture('start-failed')
 })
 
-scene('a failed write under a dialog', async ({ app, page, capture }) => {
+scene('a failed write in a form', async ({ app, page, capture }) => {
     await openPlayersTab(app)
     await pressButton(page, 'Add a player')
     await page.getByRole('textbox', { name: 'Name' }).fill('Ana')
     await app.updateDevice({ failingWrites: 'database' })
-    // The message times out, so each image repeats the write.
-    await capture('write-failed', async () => {
-        await page.getByRole('textbox', { name: 'Name' }).press('Enter')
-        await page.getByRole('alert').waitFor()
-        await page.waitForTimeout(400)
+    await pressButton(page, 'Add')
+    await page.getByText('This could not be saved').waitFor()
+    await capture('write-failed-form')
+})
+
+scene('a failed write under a dialog', async ({ app, page, capture }) => {
+    await app.loadSampleSet('done')
+    await openReport(app)
+    await chooseMenuItem(page, 'Delete set')
+    await app.updateDevice({ failingWrites: 'database' })
+    // The message times out, so each image repeats the write and waits for the fade-in.
+    await capture('write-failed-message', async () => {
+        await page.getByRole('dialog').getByRole('button', { name: 'Delete set' }).press('Enter')
+        await expect(page.getByRole('alert')).toHaveCSS('opacity', '1')
     })
 })
 

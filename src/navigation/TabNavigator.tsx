@@ -15,6 +15,8 @@ import type { TabParamList } from './routes'
 const Tab = createBottomTabNavigator<TabParamList>()
 
 const TAB_BAR_HEIGHT = 60
+/** A touch target under the bar's top border. */
+const SHORT_TAB_BAR_HEIGHT = TOUCH_TARGET + 1
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
     Sets: 'soccer-field',
     Matches: 'trophy-outline',
@@ -43,7 +45,7 @@ export function TabNavigator(): JSX.Element {
                 tabBarAllowFontScaling: false,
                 tabBarLabelStyle: TYPE_SCALE.captionStrong,
                 tabBarStyle: {
-                    height: (isShort ? TOUCH_TARGET : TAB_BAR_HEIGHT) + insets.bottom,
+                    height: (isShort ? SHORT_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT) + insets.bottom,
                     paddingTop: isShort ? 0 : SPACING.xs / 2,
                     // Three tabs across the display would put the middle one on the hinge.
                     ...(isUnfolded && { paddingRight: '50%' }),

@@ -1,12 +1,9 @@
 import dayjs from 'dayjs'
 import type { JSX } from 'react'
-import { DatePickerModal, enGB, registerTranslation } from 'react-native-paper-dates'
 import { useToggle } from '@/hooks/useToggle'
 import { formatDate } from '@/utils/formatTime'
+import { DateSheet } from './DateSheet'
 import { SelectField } from './SelectField'
-
-const LOCALE = 'en-GB'
-registerTranslation(LOCALE, enGB)
 
 export interface DateFieldProps {
     label: string
@@ -19,9 +16,8 @@ export interface DateFieldProps {
 export function DateField({ label, value, onChange, isNested }: DateFieldProps): JSX.Element {
     const picker = useToggle()
 
-    function confirmDate({ date }: { date: Date | undefined }): void {
+    function selectDate(date: Date): void {
         picker.close()
-        if (!date) return
         const dayCount = dayjs(date).startOf('day').diff(dayjs(value).startOf('day'), 'day')
         onChange(dayjs(value).add(dayCount, 'day').valueOf())
     }
@@ -36,14 +32,10 @@ export function DateField({ label, value, onChange, isNested }: DateFieldProps):
                 onPress={picker.open}
             />
             {picker.isOpen && (
-                <DatePickerModal
-                    visible
-                    mode="single"
-                    locale={LOCALE}
-                    label={label}
+                <DateSheet
+                    title={label}
                     date={new Date(value)}
-                    startWeekOnMonday
-                    onConfirm={confirmDate}
+                    onSelect={selectDate}
                     onDismiss={picker.close}
                 />
             )}

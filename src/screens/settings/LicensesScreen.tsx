@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list'
 import { type JSX, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
-import { Divider } from '@/components/atoms/Divider'
+import { Card } from '@/components/atoms/Card'
 import { Icon } from '@/components/atoms/Icon'
+import { CardList } from '@/components/molecules/CardList'
 import { ListRow } from '@/components/molecules/ListRow'
 import { Screen } from '@/components/molecules/Screen'
 import { ScreenHeader } from '@/components/molecules/ScreenHeader'
 import { Sheet } from '@/components/molecules/Sheet'
-import { MAX_COLUMN_WIDTH, SPACING } from '@/theme'
 import LICENSES from './licenses.json'
 
 type License = (typeof LICENSES)[number]
@@ -19,27 +18,25 @@ export function LicensesScreen(): JSX.Element {
     return (
         <Screen>
             <ScreenHeader title="Licenses" />
-            <View style={styles.column}>
-                <FlashList
-                    data={LICENSES}
-                    keyExtractor={license => license.name}
-                    contentContainerStyle={styles.list}
-                    ListHeaderComponent={
-                        <AppText tone="muted" style={styles.introduction}>
-                            Fivebar is built with these fonts and open-source libraries.
-                        </AppText>
-                    }
-                    ItemSeparatorComponent={Divider}
-                    renderItem={({ item }) => (
+            <CardList
+                items={LICENSES}
+                getKey={license => license.name}
+                header={
+                    <AppText tone="muted">
+                        Fivebar is built with these fonts and open-source libraries.
+                    </AppText>
+                }
+                renderCard={license => (
+                    <Card style={styles.card}>
                         <ListRow
-                            title={item.name}
-                            subtitle={item.license}
+                            title={license.name}
+                            subtitle={license.license}
                             trailing={<Icon name="chevron-right" />}
-                            onPress={() => setOpenLicense(item)}
+                            onPress={() => setOpenLicense(license)}
                         />
-                    )}
-                />
-            </View>
+                    </Card>
+                )}
+            />
             {openLicense && (
                 <Sheet title={openLicense.name} onDismiss={() => setOpenLicense(null)}>
                     <AppText variant="caption" tone="muted">
@@ -52,7 +49,5 @@ export function LicensesScreen(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-    column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
-    list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-    introduction: { paddingVertical: SPACING.sm },
+    card: { flexGrow: 1, justifyContent: 'center', paddingVertical: 0 },
 })

@@ -7,9 +7,11 @@ import { TextField } from '@/components/atoms/TextField'
 import { BottomBar } from '@/components/molecules/BottomBar'
 import { DateField } from '@/components/molecules/DateField'
 import { DiscardDialog } from '@/components/molecules/DiscardDialog'
+import { Panes } from '@/components/molecules/Panes'
 import { ScrollContent } from '@/components/molecules/ScrollContent'
 import { FormatField } from '@/components/organisms/setup/FormatField'
 import { useAction } from '@/hooks/useAction'
+import { useLayout } from '@/hooks/useLayout'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { competitionFormSchema } from '@/services/validation'
 import { useCreateCompetitionMutation, useUpdateCompetitionMutation } from '@/store'
@@ -25,6 +27,7 @@ export interface CompetitionFormProps {
 export function CompetitionForm({ competition }: CompetitionFormProps): JSX.Element {
     const { id, ...defaultValues } = competition
     const { kind } = competition
+    const { hasPanes } = useLayout()
     const navigation = useNavigation()
     const [createCompetition] = useCreateCompetitionMutation()
     const [updateCompetition] = useUpdateCompetitionMutation()
@@ -51,26 +54,36 @@ export function CompetitionForm({ competition }: CompetitionFormProps): JSX.Elem
 
     return (
         <>
-            <ScrollContent>
-                <TextField
-                    label="Name"
-                    placeholder={kind === 'match' ? 'Club night' : 'City Open'}
-                    autoFocus={id === undefined}
-                    returnKeyType="done"
-                    value={name.field.value}
-                    error={name.fieldState.error?.message}
-                    onChangeText={name.field.onChange}
+            <ScrollContent isFullWidth={hasPanes}>
+                <Panes
+                    first={
+                        <>
+                            <TextField
+                                label="Name"
+                                placeholder={kind === 'match' ? 'Club night' : 'City Open'}
+                                autoFocus={id === undefined}
+                                returnKeyType="done"
+                                value={name.field.value}
+                                error={name.fieldState.error?.message}
+                                onChangeText={name.field.onChange}
+                            />
+                            <DateField label="Date" value={date.value} onChange={date.onChange} />
+                        </>
+                    }
+                    second={
+                        <>
+                            {kind === 'match' && (
+                                <CompetitionField
+                                    kind="tournament"
+                                    competitionId={parentId.value}
+                                    format={format.value}
+                                    onChange={parentId.onChange}
+                                />
+                            )}
+                            <FormatField value={format.value} onChange={format.onChange} />
+                        </>
+                    }
                 />
-                <DateField label="Date" value={date.value} onChange={date.onChange} />
-                {kind === 'match' && (
-                    <CompetitionField
-                        kind="tournament"
-                        competitionId={parentId.value}
-                        format={format.value}
-                        onChange={parentId.onChange}
-                    />
-                )}
-                <FormatField value={format.value} onChange={format.onChange} />
             </ScrollContent>
             <BottomBar>
                 <Button label={id ? 'Save' : `Create ${kind}`} onPress={() => submit()} />

@@ -76,7 +76,12 @@ const useStyles = createStyleHook(({ colors }) =>
             elevation: 0,
             shadowOpacity: 0,
         },
-        tab: { width: 'auto', minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.sm },
+        tab: {
+            width: 'auto',
+            minWidth: TOUCH_TARGET,
+            minHeight: TOUCH_TARGET,
+            paddingHorizontal: SPACING.sm,
+        },
         label: { ...TYPE_SCALE.bodyStrong, marginHorizontal: 0 },
         tabs: { paddingHorizontal: SPACING.sm },
         indicator: { height: 3, backgroundColor: colors.accent },

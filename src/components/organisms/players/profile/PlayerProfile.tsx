@@ -57,7 +57,7 @@ export function PlayerProfile({ player, sets }: PlayerProfileProps): JSX.Element
                 <EmptyState
                     icon="filter-outline"
                     iconTone="muted"
-                    title="No sets match"
+                    title="No sets found"
                     message={`Nothing was played with this filter:\n${describeFilter(filter)}`}
                 >
                     <Button

@@ -57,7 +57,7 @@ export function ShotMapCard(props: SectionCardProps): JSX.Element {
             <MapLegend
                 successLabel="Scored"
                 failureLabel="Missed"
-                note={shotsPerMark > 1 ? `${shotsPerMark} shots a mark` : undefined}
+                note={shotsPerMark > 1 ? `One mark for ${shotsPerMark} shots` : undefined}
             />
             {marks.length > 0 && (
                 <>
