@@ -1,6 +1,8 @@
 const javascript = require('@eslint/js')
 const reactNativeConfig = require('@react-native/eslint-config/flat')
 const typescriptPlugin = require('@typescript-eslint/eslint-plugin')
+const relativeImportPlugin = require('eslint-plugin-no-relative-import-paths')
+const importSortPlugin = require('eslint-plugin-simple-import-sort')
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx,mts}']
 
@@ -59,6 +61,22 @@ module.exports = [
             '@typescript-eslint/explicit-function-return-type': [
                 'error',
                 { allowExpressions: true },
+            ],
+        },
+    },
+    {
+        files: TYPESCRIPT_FILES,
+        ignores: ['{src,test}/analysis/**', 'test/video/**', 'dev/{cli,tracker}/**'],
+        plugins: { 'simple-import-sort': importSortPlugin, 'import-paths': relativeImportPlugin },
+        rules: {
+            // One block: side effects, Node modules, packages, the src alias, relative paths.
+            'simple-import-sort/imports': [
+                'error',
+                { groups: [['^\\u0000', '^node:', '^@?\\w', '^@/', '^\\.']] },
+            ],
+            'import-paths/no-relative-import-paths': [
+                'error',
+                { allowSameFolder: true, rootDir: 'src', prefix: '@' },
             ],
         },
     },

@@ -1,4 +1,4 @@
-import { useState, type JSX } from 'react'
+import { type JSX, useState } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Provider as StoreProvider } from 'react-redux'
 import { RenderErrorBoundary } from '@/components/organisms/RenderErrorBoundary'

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { addDeviceSettingsListener, getDeviceSettings, type DeviceSettings } from './deviceSettings'
+import { addDeviceSettingsListener, type DeviceSettings, getDeviceSettings } from './deviceSettings'
 
 export function useDeviceSettings(): DeviceSettings {
     const [settings, setSettings] = useState(getDeviceSettings)

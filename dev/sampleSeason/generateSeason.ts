@@ -1,9 +1,9 @@
 import dayjs from 'dayjs'
+import type { Library } from '@/services/data/backup/library'
+import type { Competition, SetFormat, SetRecord } from '@/types'
 import { playSet, removeTracking, type SampleLineup } from './playSet'
 import { Random } from './random'
 import { generatePlayers, type SamplePlayer } from './samplePlayers'
-import type { Library } from '@/services/data/backup/library'
-import type { Competition, SetFormat, SetRecord } from '@/types'
 
 export interface SeasonOptions {
     seed: number

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs'
-import { generateSeason, type SeasonOptions } from './generateSeason'
 import type { AppContext } from '@/services/data/appContext'
 import { restoreBackup } from '@/services/data/backup/restoreBackup'
+import { generateSeason, type SeasonOptions } from './generateSeason'
 
 /** Adds a season that ended yesterday to a started app. Loading it again adds nothing. */
 export async function loadSampleSeason(

@@ -1,6 +1,3 @@
-import { playRelease, type Release, ROD_X } from './playRelease'
-import type { Random } from './random'
-import type { PlayingStyle } from './samplePlayers'
 import {
     type Goal,
     OPPOSING_SIDE,
@@ -12,6 +9,9 @@ import {
     TABLE_LENGTH_MM,
     TABLE_WIDTH_MM,
 } from '@/types'
+import { playRelease, type Release, ROD_X } from './playRelease'
+import type { Random } from './random'
+import type { PlayingStyle } from './samplePlayers'
 
 const SPEEDS_MPS: Record<ReleaseType, number> = {
     shot: 10,

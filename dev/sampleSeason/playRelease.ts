@@ -1,6 +1,6 @@
+import type { Point, ReleaseType, Rod } from '@/types'
 import type { Random } from './random'
 import type { PlayingStyle } from './samplePlayers'
-import type { Point, ReleaseType, Rod } from '@/types'
 
 /** Rod positions for a team that attacks toward x = 1. */
 export const ROD_X: Record<Rod, number> = {

@@ -1,6 +1,3 @@
-import { playRally } from './playRally'
-import type { Random } from './random'
-import type { PlayingStyle, SamplePlayer } from './samplePlayers'
 import { ANALYSIS_VERSION } from '@/analysis'
 import { countScore } from '@/statistics'
 import {
@@ -17,6 +14,9 @@ import {
     type Side,
     type TrackingCoverage,
 } from '@/types'
+import { playRally } from './playRally'
+import type { Random } from './random'
+import type { PlayingStyle, SamplePlayer } from './samplePlayers'
 
 const WINNING_SCORE = 5
 const SERVE_DELAY_MS = 6000

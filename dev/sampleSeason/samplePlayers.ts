@@ -1,5 +1,5 @@
-import type { Random } from './random'
 import type { Player } from '@/types'
+import type { Random } from './random'
 
 export interface PlayingStyle {
     /** From 0 to 1. */

@@ -13,7 +13,7 @@ import { SCREEN_SIZES, type ScreenSizeName } from '../../dev/preview/screenSizes
 import { DeviceStorage } from '../../dev/preview/server/deviceStorage'
 import { editDeviceData } from '../../dev/preview/server/editDeviceData'
 import { loadSampleSeason } from '../../dev/sampleSeason/loadSampleSeason'
-import { saveSampleSet, type SampleSetOptions } from './sampleSet'
+import { type SampleSetOptions, saveSampleSet } from './sampleSet'
 
 const APP_PAGE = '/app.html'
 const STOPPED_PAGE = '/stopped.html'

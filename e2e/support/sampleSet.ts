@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { createReadStream } from 'node:fs'
 import { analyzeTrack, type Track } from '@/analysis'
 import type { AppContext } from '@/services/data/appContext'
 import { prepareSaveRecord } from '@/services/data/sets/prepareSaveRecord'
@@ -9,7 +10,6 @@ import { createLoopedTrack } from '../../dev/sample/loopedTrack'
 import { SAMPLE_CORNERS, SAMPLE_DURATION_MS } from '../../dev/sample/sampleTrack'
 import { buildTeams, gameSetFactory, playerFactory, recordingFactory } from '../../test/factories'
 import { createSampleVariant } from './videos'
-import { createReadStream } from 'node:fs'
 
 export const SAMPLE_PLAYERS = [
     playerFactory.build({ id: 'ana', name: 'Ana' }),

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native'
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef, useState } from 'react'
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP']

@@ -1,6 +1,6 @@
 import {
-    createBottomTabNavigator,
     type BottomTabNavigationOptions,
+    createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs'
 import type { JSX } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'

@@ -6,7 +6,7 @@ import {
 } from './counts/countIntervals'
 import { poolCounts } from './counts/pooling'
 import type { Counts } from './counts/types'
-import { deriveEvents, type DerivedEvents } from './events/deriveEvents'
+import { type DerivedEvents, deriveEvents } from './events/deriveEvents'
 import { countScore, type DerivationOptions } from './events/goalSelection'
 import { resolveLineupIntervals } from './lineups'
 import { getRodStats, type RodStats } from './summaries/rodStats'

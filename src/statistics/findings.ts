@@ -1,4 +1,4 @@
-import { GOAL_PARTS, type Counts, type GoalPart } from './counts/types'
+import { type Counts, GOAL_PARTS, type GoalPart } from './counts/types'
 import { findHabit } from './habits'
 import { getLeadStrength, isSmallSample } from './significance'
 import { getConversion, summarizeAttack } from './summaries/attack'

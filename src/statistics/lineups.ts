@@ -1,6 +1,6 @@
 import type { BySide, GameSet, Goal, Lineup, Side, TimeRange } from '@/types'
 import { DEFAULT_GOALS_PER_LEG, OPPOSING_SIDE } from '@/types'
-import { isCountedGoal, sortGoals, type DerivationOptions } from './events/goalSelection'
+import { type DerivationOptions, isCountedGoal, sortGoals } from './events/goalSelection'
 
 export type LineupSchedule = Pick<GameSet, 'format' | 'goalsPerLeg' | 'teams' | 'startMs' | 'endMs'>
 

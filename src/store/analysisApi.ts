@@ -1,17 +1,17 @@
+import { type AnalysisOutcome, analyzeSet } from '@/services/data/analysis/analyzeSet'
+import { cancelAnalysis } from '@/services/data/analysis/cancelAnalysis'
+import { type FrameRequest, loadFrame } from '@/services/data/calibration/loadFrame'
+import {
+    type CalibrationUpdate,
+    saveCalibration,
+} from '@/services/data/calibration/saveCalibration'
+import {
+    type CalibrationSuggestion,
+    suggestCalibration,
+} from '@/services/data/calibration/suggestCalibration'
 import { api } from './api'
 import { runUseCase } from './runUseCase'
 import { reloadSet } from './setCache'
-import { analyzeSet, type AnalysisOutcome } from '@/services/data/analysis/analyzeSet'
-import { cancelAnalysis } from '@/services/data/analysis/cancelAnalysis'
-import { loadFrame, type FrameRequest } from '@/services/data/calibration/loadFrame'
-import {
-    saveCalibration,
-    type CalibrationUpdate,
-} from '@/services/data/calibration/saveCalibration'
-import {
-    suggestCalibration,
-    type CalibrationSuggestion,
-} from '@/services/data/calibration/suggestCalibration'
 
 export const analysisApi = api.injectEndpoints({
     endpoints: build => ({

@@ -1,8 +1,8 @@
-import { api } from './api'
-import { runUseCase } from './runUseCase'
-import { startApp } from '@/services/data/startApp'
 import { loadPreferences, type Preferences } from '@/services/data/preferences/loadPreferences'
 import { savePreferences } from '@/services/data/preferences/savePreferences'
+import { startApp } from '@/services/data/startApp'
+import { api } from './api'
+import { runUseCase } from './runUseCase'
 
 export const appApi = api.injectEndpoints({
     endpoints: build => ({

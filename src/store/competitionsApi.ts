@@ -1,5 +1,3 @@
-import { api } from './api'
-import { runUseCase } from './runUseCase'
 import { assignMatches, type MatchAssignment } from '@/services/data/competitions/assignMatches'
 import { assignSets, type SetAssignment } from '@/services/data/competitions/assignSets'
 import {
@@ -9,10 +7,12 @@ import {
 import { deleteCompetition } from '@/services/data/competitions/deleteCompetition'
 import { listCompetitions } from '@/services/data/competitions/listCompetitions'
 import {
-    updateCompetition,
     type CompetitionUpdate,
+    updateCompetition,
 } from '@/services/data/competitions/updateCompetition'
 import type { Competition } from '@/types'
+import { api } from './api'
+import { runUseCase } from './runUseCase'
 
 export const competitionsApi = api.injectEndpoints({
     endpoints: build => ({

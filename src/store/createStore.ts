@@ -4,8 +4,8 @@ import {
     type ThunkDispatch,
     type UnknownAction,
 } from '@reduxjs/toolkit'
-import { api } from './api'
 import type { AppContext } from '@/services/data/appContext'
+import { api } from './api'
 
 export type RootState = { [api.reducerPath]: ReturnType<typeof api.reducer> }
 export type AppStore = EnhancedStore<RootState> & {

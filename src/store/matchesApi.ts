@@ -1,12 +1,12 @@
-import { api } from './api'
-import { runUseCase } from './runUseCase'
 import {
-    listCompetitionResults,
     type CompetitionResults,
+    listCompetitionResults,
     type TournamentEntry,
 } from '@/services/data/competitions/listCompetitionResults'
 import { loadMatch, type MatchDetail } from '@/services/data/competitions/loadMatch'
 import { loadTournament } from '@/services/data/competitions/loadTournament'
+import { api } from './api'
+import { runUseCase } from './runUseCase'
 
 export const matchesApi = api.injectEndpoints({
     endpoints: build => ({

@@ -1,5 +1,3 @@
-import { api } from './api'
-import { runUseCase } from './runUseCase'
 import { listLineupSets } from '@/services/data/profiles/listLineupSets'
 import { listPlayerSets } from '@/services/data/profiles/listPlayerSets'
 import { listRoster, type RosterEntry } from '@/services/data/profiles/listRoster'
@@ -7,6 +5,8 @@ import { loadPlayer } from '@/services/data/profiles/loadPlayer'
 import type { SetSummary } from '@/services/local/repositories/setRepository'
 import type { PlayerSet } from '@/statistics/profile'
 import type { Player } from '@/types'
+import { api } from './api'
+import { runUseCase } from './runUseCase'
 
 export const profilesApi = api.injectEndpoints({
     endpoints: build => ({

@@ -1,13 +1,13 @@
-import { api } from './api'
-import { runUseCase } from './runUseCase'
-import { applyReviewState, reloadSet } from './setCache'
 import type { Track } from '@/analysis'
 import { deleteGoal, type GoalReference } from '@/services/data/review/deleteGoal'
 import { finishReview } from '@/services/data/review/finishReview'
-import { saveGoal, type GoalUpdate, type ReviewState } from '@/services/data/review/saveGoal'
-import { splitSet, type SplitRequest, type SplitResult } from '@/services/data/review/splitSet'
+import { type GoalUpdate, type ReviewState, saveGoal } from '@/services/data/review/saveGoal'
+import { type SplitRequest, type SplitResult, splitSet } from '@/services/data/review/splitSet'
 import { startManualReview } from '@/services/data/review/startManualReview'
 import { loadTrack } from '@/services/data/sets/loadTrack'
+import { api } from './api'
+import { runUseCase } from './runUseCase'
+import { applyReviewState, reloadSet } from './setCache'
 
 export const reviewApi = api.injectEndpoints({
     endpoints: build => ({

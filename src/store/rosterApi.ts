@@ -1,10 +1,10 @@
-import { api } from './api'
-import { runUseCase } from './runUseCase'
 import { createPlayer } from '@/services/data/players/createPlayer'
 import { deletePlayer } from '@/services/data/players/deletePlayer'
 import { listPlayers } from '@/services/data/players/listPlayers'
 import { renamePlayer } from '@/services/data/players/renamePlayer'
 import type { Player } from '@/types'
+import { api } from './api'
+import { runUseCase } from './runUseCase'
 
 export const rosterApi = api.injectEndpoints({
     endpoints: build => ({

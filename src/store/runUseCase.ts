@@ -1,7 +1,7 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query'
-import type { StoreError } from './errors'
 import { getErrorCode } from '@/services/appError'
 import type { AppContext } from '@/services/data/appContext'
+import type { StoreError } from './errors'
 
 type UseCase<Argument, Result> = (context: AppContext, argument: Argument) => Promise<Result>
 

@@ -1,7 +1,7 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query'
+import type { ReviewState } from '@/services/data/review/saveGoal'
 import type { RootState } from './createStore'
 import { setsApi } from './setsApi'
-import type { ReviewState } from '@/services/data/review/saveGoal'
 
 /** Refreshes a set before its mutation resolves, so that the next screen opens on current data. */
 export async function reloadSet(setId: string, { dispatch }: BaseQueryApi): Promise<void> {

@@ -1,5 +1,3 @@
-import { api } from './api'
-import { runUseCase } from './runUseCase'
 import { deleteOrphanedVideo } from '@/services/data/recordings/deleteOrphanedVideo'
 import { listOrphanedVideos } from '@/services/data/recordings/listOrphanedVideos'
 import { createSet, type NewSet } from '@/services/data/sets/createSet'
@@ -7,9 +5,11 @@ import { deleteSet } from '@/services/data/sets/deleteSet'
 import { importVideo } from '@/services/data/sets/importVideo'
 import { listSets, type SetListItem } from '@/services/data/sets/listSets'
 import { loadSetDetail, type SetDetail } from '@/services/data/sets/loadSetDetail'
-import { updateSet, type SetUpdate } from '@/services/data/sets/updateSet'
+import { type SetUpdate, updateSet } from '@/services/data/sets/updateSet'
 import type { FileEntry } from '@/services/device/fileStore'
 import type { GameSet, SetSetup } from '@/types'
+import { api } from './api'
+import { runUseCase } from './runUseCase'
 
 export const setsApi = api.injectEndpoints({
     endpoints: build => ({

@@ -1,6 +1,3 @@
-import type { ShareResult } from '@/services/device/sharing'
-import { api, TAG_TYPES } from './api'
-import { runUseCase } from './runUseCase'
 import type { Library, LibraryCounts } from '@/services/data/backup/library'
 import { type BackupPreview, pickBackup } from '@/services/data/backup/pickBackup'
 import { restoreBackup } from '@/services/data/backup/restoreBackup'
@@ -8,6 +5,9 @@ import { shareBackup } from '@/services/data/backup/shareBackup'
 import { shareCsv } from '@/services/data/export/shareCsv'
 import { deleteAllData } from '@/services/data/storage/deleteAllData'
 import { loadStorageSummary, type StorageSummary } from '@/services/data/storage/loadStorageSummary'
+import type { ShareResult } from '@/services/device/sharing'
+import { api, TAG_TYPES } from './api'
+import { runUseCase } from './runUseCase'
 
 export const storageApi = api.injectEndpoints({
     endpoints: build => ({

@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize'
-import { useTheme, type Theme } from './theme'
+import { type Theme, useTheme } from './theme'
 
 /** Returns a hook whose style sheet is built once for each theme. */
 export function createStyleHook<Styles>(createStyles: (theme: Theme) => Styles): () => Styles {

@@ -1,9 +1,9 @@
 import mapValues from 'lodash/mapValues'
 import {
     DEFAULT_GOALS_PER_LEG,
-    OPPOSING_SIDE,
     type Lineup,
     type LineupSegment,
+    OPPOSING_SIDE,
     type SetFormat,
     type SetSetup,
     type Side,

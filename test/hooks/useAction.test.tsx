@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native'
 import type { JSX, PropsWithChildren } from 'react'
-import { useAction, type Action } from '@/hooks/useAction'
+import { type Action, useAction } from '@/hooks/useAction'
 import { MessageContext } from '@/hooks/useMessage'
 import { getErrorMessage } from '@/store'
 

@@ -1,4 +1,4 @@
-import { getRodStats, summarizeAttack, type GoalPart } from '@/statistics'
+import { getRodStats, type GoalPart, summarizeAttack } from '@/statistics'
 import type { Side } from '@/types'
 import { countSteps, deriveSteps, type Step } from './buildRecord'
 

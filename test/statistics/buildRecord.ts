@@ -1,6 +1,6 @@
-import { deriveSetStatistics, type Counts, type SetStatistics } from '@/statistics'
-import { TABLE_LENGTH_MM, TABLE_RODS, TABLE_WIDTH_MM } from '@/types'
+import { type Counts, deriveSetStatistics, type SetStatistics } from '@/statistics'
 import type { GameSet, Goal, Point, Possession, ReleaseType, Rod, SetRecord, Side } from '@/types'
+import { TABLE_LENGTH_MM, TABLE_RODS, TABLE_WIDTH_MM } from '@/types'
 import { gameSetFactory, goalFactory, possessionFactory } from '../factories'
 
 export interface StepOptions {

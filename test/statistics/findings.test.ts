@@ -1,4 +1,4 @@
-import { listFindings, selectKeyFindings, type Finding } from '@/statistics'
+import { type Finding, listFindings, selectKeyFindings } from '@/statistics'
 import type { Side } from '@/types'
 import { deriveSteps, repeatSteps, type Step } from './buildRecord'
 

@@ -1,4 +1,4 @@
-import { getPassSuccess, summarizeMidfield, type PassRoute } from '@/statistics'
+import { getPassSuccess, type PassRoute, summarizeMidfield } from '@/statistics'
 import { TABLE_WIDTH_MM } from '@/types'
 import { countSteps, type Step } from './buildRecord'
 

@@ -1,5 +1,5 @@
-import * as fc from 'fast-check'
 import { sum } from 'd3-array'
+import * as fc from 'fast-check'
 import {
     deriveSetStatistics,
     getClearances,
@@ -7,11 +7,11 @@ import {
     getRodStats,
     isBackRod,
     poolCounts,
-    summarizeMidfield,
     type SetStatistics,
+    summarizeMidfield,
 } from '@/statistics'
-import { GOAL_STATES, OPPOSING_SIDE, RELEASE_TYPES, RODS, SIDES } from '@/types'
 import type { Goal, Point, SetRecord, Side } from '@/types'
+import { GOAL_STATES, OPPOSING_SIDE, RELEASE_TYPES, RODS, SIDES } from '@/types'
 import { goalFactory } from '../factories'
 import { buildRecord, type Step } from './buildRecord'
 

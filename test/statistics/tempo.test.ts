@@ -1,5 +1,6 @@
 import {
     countBins,
+    type Counts,
     findReadableScopes,
     getHistogramScale,
     getRodStats,
@@ -7,7 +8,6 @@ import {
     getUsualHoldMs,
     poolCounts,
     summarizeTempo,
-    type Counts,
     type TempoState,
 } from '@/statistics'
 import { countSteps, repeatSteps, type Step } from './buildRecord'

@@ -1,9 +1,3 @@
-import {
-    createAnalyzedSet,
-    createCalibratedSet,
-    startTestApp,
-    type TestApp,
-} from '../services/data/testApp'
 import type { SetDetail } from '@/services/data/sets/loadSetDetail'
 import {
     analysisApi,
@@ -16,6 +10,12 @@ import {
     setsApi,
 } from '@/store'
 import { setupFactory } from '../factories'
+import {
+    createAnalyzedSet,
+    createCalibratedSet,
+    startTestApp,
+    type TestApp,
+} from '../services/data/testApp'
 
 const { getSet, listSets, importVideo } = setsApi.endpoints
 let app: TestApp

@@ -7,11 +7,11 @@ import {
     createNextSetup,
     EMPTY_SETUP,
     NO_PLAYER,
+    type PlayerSlot,
     removeLeg,
     setLegStart,
     setSwitchTimes,
     swapPlayers,
-    type PlayerSlot,
 } from '@/utils/setupEditing'
 import { buildTeams, setupFactory } from '../factories'
 

@@ -1,9 +1,9 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useMemo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import {
+    type EdgeInsets,
     SafeAreaFrameContext,
     SafeAreaInsetsContext,
-    type EdgeInsets,
 } from 'react-native-safe-area-context'
 
 const UNFOLDED_MIN_SIDE_DP = 600

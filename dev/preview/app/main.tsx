@@ -1,9 +1,9 @@
+import '../fonts.css'
+import './app.css'
 import { createRoot } from 'react-dom/client'
 import { App } from '@/App'
 import { updateDeviceSettings } from '../deviceSettings'
-import '../fonts.css'
 import { createPreviewServices } from '../standIns/createPreviewServices'
-import './app.css'
 import { SimulatedSafeArea } from './SimulatedSafeArea'
 
 // A phone has its fonts before the first layout.

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { updateDeviceSettings, type DeviceSettings } from '../deviceSettings'
+import { type DeviceSettings, updateDeviceSettings } from '../deviceSettings'
 import { useDeviceSettings } from '../useDeviceSettings'
 import { Choice } from './Choice'
 

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
+import { flushSync } from 'react-dom'
 import { callServer } from '../serverClient'
 import { DeviceControls } from './DeviceControls'
-import { DisplayControls, type Display } from './DisplayControls'
+import { type Display, DisplayControls } from './DisplayControls'
 import { PhoneFrame } from './PhoneFrame'
-import { flushSync } from 'react-dom'
 
 const INITIAL_DISPLAY: Display = { size: 'phone', isRotated: false, colorScheme: 'dark' }
 

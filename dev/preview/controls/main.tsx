@@ -1,6 +1,6 @@
-import { createRoot } from 'react-dom/client'
 import '../fonts.css'
 import './controls.css'
+import { createRoot } from 'react-dom/client'
 import { PreviewPage } from './PreviewPage'
 
 createRoot(document.getElementById('root')!).render(<PreviewPage />)

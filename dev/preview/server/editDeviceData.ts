@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import initSqlJs from 'sql.js'
-import { createAppContext, type AppContext } from '@/services/data/appContext'
+import { type AppContext, createAppContext } from '@/services/data/appContext'
 import { migrateDatabase } from '@/services/local/migrateDatabase'
 import { createFakeServices } from '../../../test/fakes/createFakeServices'
 import { createSqlJsConnection } from '../../database/sqlJsConnection'

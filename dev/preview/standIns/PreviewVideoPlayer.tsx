@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react'
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react'
 import type { VideoPlayerProps } from '@/services/device/videoPlayer'
 
 const PROGRESS_INTERVAL_MS = 50

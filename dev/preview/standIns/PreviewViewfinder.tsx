@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react'
 import type { RecordingResult, ViewfinderProps } from '@/services/device/camera'
 import sampleVideoUrl from '../../sample/sample-set.mp4?url'
 import { callServer } from '../serverClient'

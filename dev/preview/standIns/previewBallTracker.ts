@@ -1,6 +1,6 @@
 import {
-    TrackerError,
     type BallTracker,
+    TrackerError,
     type TrackingProgress,
 } from '@/services/device/ballTracker'
 import type { TrackingCommand, TrackingMessage } from '../protocol'

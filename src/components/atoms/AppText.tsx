@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { Text, type TextProps } from 'react-native'
-import { MAX_FONT_SCALES, TYPE_SCALE, useTheme, type Palette, type TextVariant } from '@/theme'
+import { MAX_FONT_SCALES, type Palette, type TextVariant, TYPE_SCALE, useTheme } from '@/theme'
 
 export interface AppTextProps extends TextProps {
     variant?: TextVariant

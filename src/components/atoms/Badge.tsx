@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { COMPACT_MAX_FONT_SCALE, createStyleHook, RADIUS, SPACING, type Palette } from '@/theme'
+import { COMPACT_MAX_FONT_SCALE, createStyleHook, type Palette, RADIUS, SPACING } from '@/theme'
 import { AppText } from './AppText'
 
 export interface BadgeProps {

@@ -3,7 +3,7 @@ import {
     type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static'
 import type { JSX } from 'react'
-import { useTheme, type Palette } from '@/theme'
+import { type Palette, useTheme } from '@/theme'
 
 export type IconName = MaterialDesignIconsIconName
 

@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { StyleSheet, type ViewProps } from 'react-native'
-import { RADIUS, TOUCH_TARGET, type Palette } from '@/theme'
+import { type Palette, RADIUS, TOUCH_TARGET } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Touchable } from './Touchable'
 

@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native'
+import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: ViewProps['style']

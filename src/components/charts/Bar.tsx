@@ -1,4 +1,4 @@
-import { useEffect, type JSX } from 'react'
+import { type JSX, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import Svg, { Rect } from 'react-native-svg'

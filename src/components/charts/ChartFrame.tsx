@@ -1,4 +1,4 @@
-import { useState, type JSX, type ReactNode } from 'react'
+import { type JSX, type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import Svg from 'react-native-svg'
 

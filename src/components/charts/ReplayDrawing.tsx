@@ -1,14 +1,14 @@
 import { cumsum, pairs } from 'd3-array'
 import clamp from 'lodash/clamp'
-import { useMemo, type JSX } from 'react'
-import Animated, { interpolate, useAnimatedProps, type SharedValue } from 'react-native-reanimated'
+import { type JSX, useMemo } from 'react'
+import Animated, { interpolate, type SharedValue, useAnimatedProps } from 'react-native-reanimated'
 import { Circle, Path, Rect } from 'react-native-svg'
 import { toDrawingPoint } from '@/components/drawings/drawingGeometry'
 import { TableDrawing } from '@/components/drawings/TableDrawing'
 import type { ReplayKeyframe } from '@/statistics'
 import { useTheme } from '@/theme'
-import { GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 import type { BySide, TeamColor } from '@/types'
+import { GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle)
 const AnimatedPath = Animated.createAnimatedComponent(Path)

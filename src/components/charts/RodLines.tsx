@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { G, Line } from 'react-native-svg'
 import { getRodDrawingX } from '@/components/drawings/drawingGeometry'
 import { TableShapes } from '@/components/drawings/TableShapes'
-import { TABLE_RODS, TABLE_WIDTH_MM, type BySide } from '@/types'
+import { type BySide, TABLE_RODS, TABLE_WIDTH_MM } from '@/types'
 
 export interface RodLinesProps {
     /** Any color, since a player's own rods have no team color. */

@@ -2,11 +2,11 @@ import type { JSX } from 'react'
 import { Circle, G, Line, Path, Rect } from 'react-native-svg'
 import { useTheme } from '@/theme'
 import {
+    type ByRod,
+    type BySide,
     TABLE_LENGTH_MM,
     TABLE_RODS,
     TABLE_WIDTH_MM,
-    type ByRod,
-    type BySide,
     type TableRod,
     type TeamColor,
 } from '@/types'

@@ -1,4 +1,4 @@
-import { TABLE_LENGTH_MM, TABLE_RODS, TABLE_WIDTH_MM, type Point } from '@/types'
+import { type Point, TABLE_LENGTH_MM, TABLE_RODS, TABLE_WIDTH_MM } from '@/types'
 
 /** Converts table coordinates to the table drawing's units, which are millimeters. */
 export function toDrawingPoint({ x, y }: Point): Point {

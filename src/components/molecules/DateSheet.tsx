@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper'
+import { type MD3Theme, ThemeProvider, useTheme } from 'react-native-paper'
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates'
 import { SPACING, TYPE_SCALE } from '@/theme'
 import { Sheet } from './Sheet'

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Icon, type IconName } from '@/components/atoms/Icon'
 import { useLayout } from '@/hooks/useLayout'
-import { createStyleHook, HINGE_GUTTER, RADIUS, SPACING, type Palette } from '@/theme'
+import { createStyleHook, HINGE_GUTTER, type Palette, RADIUS, SPACING } from '@/theme'
 
 const MAX_PART_WIDTH = 360
 

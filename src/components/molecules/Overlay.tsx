@@ -1,4 +1,4 @@
-import { useContext, useEffect, useState, type JSX, type ReactNode } from 'react'
+import { type JSX, type ReactNode, useContext, useEffect, useState } from 'react'
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'

@@ -1,4 +1,4 @@
-import { useState, type JSX } from 'react'
+import { type JSX, useState } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { Icon } from '@/components/atoms/Icon'
 import { IconButton } from '@/components/atoms/IconButton'

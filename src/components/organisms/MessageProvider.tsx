@@ -1,12 +1,12 @@
 import { NavigationContainerRefContext } from '@react-navigation/native'
 import uniqueId from 'lodash/uniqueId'
-import { useCallback, useContext, useEffect, useState, type JSX, type ReactNode } from 'react'
+import { type JSX, type ReactNode, useCallback, useContext, useEffect, useState } from 'react'
 import { Portal } from 'react-native-paper'
 import { MessageBar } from '@/components/molecules/MessageBar'
 import {
+    type MessageAction,
     MessageContext,
     MessageDismissalContext,
-    type MessageAction,
     type ShowMessage,
 } from '@/hooks/useMessage'
 

@@ -1,4 +1,4 @@
-import { useState, type JSX, type ReactNode } from 'react'
+import { type JSX, type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import type { ZodType } from 'zod'
 import { AppText } from '@/components/atoms/AppText'

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native'
-import { useMemo, type JSX, type ReactNode } from 'react'
+import { type JSX, type ReactNode, useMemo } from 'react'
 import { PaperProvider } from 'react-native-paper'
 import { Icon, type IconName } from '@/components/atoms/Icon'
 import { useTheme } from '@/theme'

@@ -3,7 +3,7 @@ import type { BadgeProps } from '@/components/atoms/Badge'
 import { ScoreCard } from '@/components/molecules/ScoreCard'
 import { getScoreResult } from '@/components/molecules/ScoreLine'
 import { useOpenSet } from '@/hooks/useOpenSet'
-import { OPPOSING_SIDE, SIDES, type GameSet, type Side } from '@/types'
+import { type GameSet, OPPOSING_SIDE, type Side, SIDES } from '@/types'
 import { formatCount } from '@/utils/formatNumber'
 import type { PlayerNames } from '@/utils/playerNames'
 

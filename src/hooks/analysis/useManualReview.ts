@@ -1,4 +1,4 @@
-import { useAction, type Action } from '@/hooks/useAction'
+import { type Action, useAction } from '@/hooks/useAction'
 import { useReplaceScreen } from '@/hooks/useReplaceScreen'
 import { useStartManualReviewMutation } from '@/store'
 

@@ -1,15 +1,15 @@
 import inRange from 'lodash/inRange'
-import { orderCornersClockwise, validateCorners, type CornerValidity } from '@/analysis'
-import { useAction, type Action } from '@/hooks/useAction'
+import { type CornerValidity, orderCornersClockwise, validateCorners } from '@/analysis'
+import { type Action, useAction } from '@/hooks/useAction'
 import { useReplaceScreen } from '@/hooks/useReplaceScreen'
 import type { SetVideo } from '@/services/data/recordings/loadSetVideo'
 import { useSaveCalibrationMutation } from '@/store'
 import type { GameSet, TimeRange } from '@/types'
-import { useCornerDraft, type CornerDraft } from './useCornerDraft'
+import { type CornerDraft, useCornerDraft } from './useCornerDraft'
 import { useLivePoints } from './useLivePoints'
 import type { DraggablePoints } from './usePointDrag'
-import { useStillFrame, type StillFrame } from './useStillFrame'
-import { useTrim, type Trim } from './useTrim'
+import { type StillFrame, useStillFrame } from './useStillFrame'
+import { type Trim, useTrim } from './useTrim'
 
 export interface CalibrationState {
     set: GameSet

@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { useSharedValue, type SharedValue } from 'react-native-reanimated'
+import { type SharedValue, useSharedValue } from 'react-native-reanimated'
 import type { Point } from '@/types'
 
 /** A copy of `points` that a drag changes on the UI thread. It is reset when `points` changes. */

@@ -1,5 +1,5 @@
-import { usePanGesture, type PanGesture } from 'react-native-gesture-handler'
-import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated'
+import { type PanGesture, usePanGesture } from 'react-native-gesture-handler'
+import { clamp, type SharedValue, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import type { Point } from '@/types'
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { MIN_VIDEO_DURATION_MS } from '@/services/data/recordings/validateVideo'
 import { useMessage } from '@/hooks/useMessage'
+import { MIN_VIDEO_DURATION_MS } from '@/services/data/recordings/validateVideo'
 import type { TimeRange } from '@/types'
 
 export interface Trim {

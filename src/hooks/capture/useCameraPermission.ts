@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
+import { useAction } from '@/hooks/useAction'
+import { useServices } from '@/hooks/useServices'
 import type { CameraPermission } from '@/services/device/camera'
-import { useAction } from '../useAction'
-import { useServices } from '../useServices'
 
 export interface CameraAccess {
     /** Null until it has been read. */

@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useServices } from '@/hooks/useServices'
 import type { CameraPermission, CameraRecorder, ViewfinderProps } from '@/services/device/camera'
 import type { SetSetup } from '@/types'
 import { MIN_FREE_BYTES_TO_CONTINUE, MIN_FREE_BYTES_TO_START } from '@/utils/recordingStorage'
-import { useServices } from '../useServices'
 import { useCameraPermission } from './useCameraPermission'
-import { useCountdown, type Countdown } from './useCountdown'
+import { type Countdown, useCountdown } from './useCountdown'
 import { useForeground } from './useForeground'
 import { useFreeBytes } from './useFreeBytes'
-import { useRecording, type RecordingSession, type StopReason } from './useRecording'
+import { type RecordingSession, type StopReason, useRecording } from './useRecording'
 
 /** Metering takes about a second, and the first frame, used for calibration, must be sharp. */
 const FOCUS_LOCK_SECONDS_LEFT = 1

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
-import { useServices } from '../useServices'
+import { useServices } from '@/hooks/useServices'
 
 export interface Foreground {
     isForeground: boolean

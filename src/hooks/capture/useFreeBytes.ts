@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { useServices } from '../useServices'
+import { useServices } from '@/hooks/useServices'
 
 /** A recording grows by 4 MB in this time. */
 const POLL_INTERVAL_MS = 2_000

@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react'
+import { useAction } from '@/hooks/useAction'
+import { useMessage } from '@/hooks/useMessage'
+import { useServices } from '@/hooks/useServices'
 import { createVideoFileName, getVideoPath } from '@/services/data/recordings/filePaths'
 import { MAX_VIDEO_DURATION_MS } from '@/services/data/recordings/validateVideo'
 import type { CameraRecorder } from '@/services/device/camera'
 import { useCreateSetMutation, useDeleteOrphanedVideoMutation } from '@/store'
 import type { GameSet, SetSetup } from '@/types'
-import { useAction } from '../useAction'
-import { useMessage } from '../useMessage'
-import { useServices } from '../useServices'
 
 /** A minute under the longest video that can be analyzed, since a stop takes a moment. */
 const MAX_RECORDING_MS = MAX_VIDEO_DURATION_MS - 60_000

@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react'
+import { type RefObject, useRef, useState } from 'react'
 import type { ViewInstance } from 'react-native'
 import { useMessage } from '@/hooks/useMessage'
 import { useServices } from '@/hooks/useServices'

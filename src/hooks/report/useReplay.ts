@@ -3,11 +3,11 @@ import {
     cancelAnimation,
     Easing,
     ReduceMotion,
+    type SharedValue,
     useAnimatedReaction,
     useSharedValue,
     withDelay,
     withTiming,
-    type SharedValue,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import type { ReplayKeyframe } from '@/statistics'

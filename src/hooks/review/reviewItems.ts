@@ -6,7 +6,7 @@ import {
     type SplitSuggestion,
     type UnexplainedRestart,
 } from '@/statistics/review'
-import { SIDES, type GameSet, type Goal, type Rod, type SetRecord, type Side } from '@/types'
+import { type GameSet, type Goal, type Rod, type SetRecord, type Side, SIDES } from '@/types'
 import { listSwitchTimes } from '@/utils/setupEditing'
 
 export interface GoalItem {

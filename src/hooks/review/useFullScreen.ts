@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useLayout } from '@/hooks/useLayout'
-import { useToggle, type Toggle } from '@/hooks/useToggle'
+import { type Toggle, useToggle } from '@/hooks/useToggle'
 
 /** Whether the video fills the screen. A wide video turns a folded phone to landscape meanwhile. */
 export function useFullScreen(aspectRatio: number): Toggle {

@@ -3,11 +3,11 @@ import type { SetVideo } from '@/services/data/recordings/loadSetVideo'
 import type { SetDetail } from '@/services/data/sets/loadSetDetail'
 import { deriveSetStatistics, type SetStatistics } from '@/statistics'
 import { listReviewItems, type ReviewItem } from './reviewItems'
-import { useGoalActions, type GoalActions } from './useGoalActions'
-import { useLineupActions, type LineupActions } from './useLineupActions'
-import { useReviewSelection, type ReviewSelection } from './useReviewSelection'
-import { useSplit, type Split } from './useSplit'
-import { useUndoHistory, type UndoHistory } from './useUndoHistory'
+import { type GoalActions, useGoalActions } from './useGoalActions'
+import { type LineupActions, useLineupActions } from './useLineupActions'
+import { type ReviewSelection, useReviewSelection } from './useReviewSelection'
+import { type Split, useSplit } from './useSplit'
+import { type UndoHistory, useUndoHistory } from './useUndoHistory'
 
 export interface Review {
     detail: SetDetail

@@ -1,7 +1,7 @@
 import without from 'lodash/without'
 import { useState } from 'react'
-import { usePlayback, type Playback } from '@/hooks/playback/usePlayback'
-import { useInputLock, type InputLock } from '@/hooks/useInputLock'
+import { type Playback, usePlayback } from '@/hooks/playback/usePlayback'
+import { type InputLock, useInputLock } from '@/hooks/useInputLock'
 import {
     findNextPendingGoal,
     getGoalClip,

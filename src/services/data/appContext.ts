@@ -1,5 +1,5 @@
-import { createRepositories, type Repositories } from '../local/repositories'
-import type { Services } from '../services'
+import { createRepositories, type Repositories } from '@/services/local/repositories'
+import type { Services } from '@/services/services'
 import { createTaskScheduler, type TaskScheduler } from './taskScheduler'
 
 /** The services without a user interface, which are all that use cases need. */

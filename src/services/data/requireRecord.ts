@@ -1,4 +1,4 @@
-import { AppError } from '../appError'
+import { AppError } from '@/services/appError'
 
 /** Loads a record from `repository`, and throws `notFound` if it has none with `id`. */
 export async function requireRecord<Entity>(

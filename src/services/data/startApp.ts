@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../local/migrateDatabase'
+import { migrateDatabase } from '@/services/local/migrateDatabase'
 import type { AppContext } from './appContext'
 import { attemptOptionalStep } from './attemptOptionalStep'
 import { cleanUpFiles } from './recordings/cleanUpFiles'

@@ -1,7 +1,11 @@
 import { eq, getTableColumns, type Query, sql } from 'drizzle-orm'
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
-import type { DatabaseConnection, SqlStatement, SqlValue } from '../device/databaseConnection'
+import type {
+    DatabaseConnection,
+    SqlStatement,
+    SqlValue,
+} from '@/services/device/databaseConnection'
 
 export type Database = SqliteRemoteDatabase
 

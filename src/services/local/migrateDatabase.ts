@@ -1,5 +1,5 @@
-import { AppError } from '../appError'
-import type { DatabaseConnection } from '../device/databaseConnection'
+import { AppError } from '@/services/appError'
+import type { DatabaseConnection } from '@/services/device/databaseConnection'
 import { MIGRATIONS } from './migrations'
 
 /**

@@ -1,8 +1,8 @@
 import attempt from 'lodash/attempt'
 import isError from 'lodash/isError'
 import { z } from 'zod'
-import type { KeyValueStore } from '../device/keyValueStore'
-import { cornersSchema, setSetupSchema } from '../validation'
+import type { KeyValueStore } from '@/services/device/keyValueStore'
+import { cornersSchema, setSetupSchema } from '@/services/validation'
 
 const THEME_PREFERENCES = ['system', 'light', 'dark'] as const
 export type ThemePreference = (typeof THEME_PREFERENCES)[number]

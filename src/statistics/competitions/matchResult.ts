@@ -1,4 +1,4 @@
-import { OPPOSING_SIDE, type GameSet, type Side, type TeamColor, type TeamSlot } from '@/types'
+import { type GameSet, OPPOSING_SIDE, type Side, type TeamColor, type TeamSlot } from '@/types'
 
 export type MatchSet = Pick<GameSet, 'status' | 'teams' | 'score'>
 

@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues'
+import type { LineupInterval } from '@/statistics/lineups'
 import type { BySide, Side } from '@/types'
-import type { LineupInterval } from '../lineups'
 import type { IntervalStatistics } from './countIntervals'
 import type { ByRole, Counts, Role } from './types'
 

@@ -1,6 +1,6 @@
+import type { DerivedEvents } from '@/statistics/events/deriveEvents'
+import { findIntervalIndex, type LineupInterval } from '@/statistics/lineups'
 import type { ByRod, BySide } from '@/types'
-import type { DerivedEvents } from '../events/deriveEvents'
-import { findIntervalIndex, type LineupInterval } from '../lineups'
 import { countPossession, type TableCounts } from './countPossession'
 import { createRodCounts, increment } from './pooling'
 import type { ByRole, Counts, RodCounts } from './types'

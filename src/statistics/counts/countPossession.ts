@@ -1,5 +1,5 @@
-import { OPPOSING_SIDE, type ByRod, type BySide, type Point } from '@/types'
-import type { DerivedPossession } from '../events/types'
+import type { DerivedPossession } from '@/statistics/events/types'
+import { type ByRod, type BySide, OPPOSING_SIDE, type Point } from '@/types'
 import { increment } from './pooling'
 import {
     getCrossingY,

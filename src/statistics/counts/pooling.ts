@@ -1,4 +1,4 @@
-import { RODS, type Rod } from '@/types'
+import { type Rod, RODS } from '@/types'
 import type { Counts, RodCounts, SampleName, Tally } from './types'
 
 const SAMPLE_NAMES: readonly SampleName[] = ['succeeded', 'failed', 'other', 'holds']

@@ -1,5 +1,5 @@
+import type { BallOrigin } from '@/statistics/events/types'
 import type { ByRod } from '@/types'
-import type { BallOrigin } from '../events/types'
 
 /** Raise it with any change to `Counts` or to a definition, so that cached counts are rebuilt. */
 export const STATISTICS_VERSION = 3

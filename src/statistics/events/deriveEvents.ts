@@ -1,6 +1,6 @@
 import type { Goal, Possession } from '@/types'
 import { findGoalSource } from './goalAttribution'
-import { isCountedGoal, sortGoals, type DerivationOptions } from './goalSelection'
+import { type DerivationOptions, isCountedGoal, sortGoals } from './goalSelection'
 import { assignOutcomes } from './outcomes'
 import { splitRallies } from './rallySplitting'
 import type { AttributedGoal, DerivedPossession, Rally } from './types'

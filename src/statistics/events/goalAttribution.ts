@@ -1,5 +1,5 @@
 import findLast from 'lodash/findLast'
-import { OPPOSING_SIDE, type Goal, type Side } from '@/types'
+import { type Goal, OPPOSING_SIDE, type Side } from '@/types'
 import type { DerivedPossession } from './types'
 
 /** A deflected or slowly rolling ball reaches the goal within this time of its release. */

@@ -1,8 +1,8 @@
-import type { Counts } from '../counts/types'
-import type { Rate } from '../summaries/rates'
-import { poolPlayerCounts, selectAppearances, type PlayerSet } from './playerSets'
+import type { Counts } from '@/statistics/counts/types'
+import type { Rate } from '@/statistics/summaries/rates'
+import { type PlayerSet, poolPlayerCounts, selectAppearances } from './playerSets'
 import { compareRates, type RateChange } from './rateChange'
-import { poolRate, sumTotals, type PlayerTotals } from './results'
+import { type PlayerTotals, poolRate, sumTotals } from './results'
 import { ROD_RATE_NAMES, ROD_RATES, type RodRateName } from './rodRates'
 
 export interface LevelComparison {

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy'
-import { getConversion } from '../summaries/attack'
-import { getRatio, type Rate } from '../summaries/rates'
+import { getConversion } from '@/statistics/summaries/attack'
+import { getRatio, type Rate } from '@/statistics/summaries/rates'
 import type { PlayerSet } from './playerSets'
-import { poolRate, sumTotals, type PlayerTotals } from './results'
+import { type PlayerTotals, poolRate, sumTotals } from './results'
 
 /** A player's figures while one opponent was at the table too. */
 export interface OpponentRow extends PlayerTotals {

@@ -1,15 +1,19 @@
 import {
-    OPPOSING_SIDE,
+    type CachedInterval,
+    decodeCounts,
+    decodeTeamCounts,
+} from '@/statistics/counts/cachedIntervals'
+import { poolCounts } from '@/statistics/counts/pooling'
+import type { Counts } from '@/statistics/counts/types'
+import { getIntervalLineup } from '@/statistics/lineups'
+import {
     type GameSet,
     type Lineup,
+    OPPOSING_SIDE,
     type SetFormat,
     type Side,
     type TeamSlot,
 } from '@/types'
-import { decodeCounts, decodeTeamCounts, type CachedInterval } from '../counts/cachedIntervals'
-import { poolCounts } from '../counts/pooling'
-import type { Counts } from '../counts/types'
-import { getIntervalLineup } from '../lineups'
 
 /** The goals of a player's team and of the opposing team. */
 export interface GoalBalance {

@@ -1,7 +1,7 @@
-import type { Counts } from '../counts/types'
+import type { Counts } from '@/statistics/counts/types'
 import { listOpponentRows, type OpponentRow } from './opponents'
-import { poolPlayerCounts, type PlayerSet } from './playerSets'
-import { sumTotals, type PlayerTotals } from './results'
+import { type PlayerSet, poolPlayerCounts } from './playerSets'
+import { type PlayerTotals, sumTotals } from './results'
 
 export interface Profile {
     /** Oldest first. */

@@ -1,5 +1,5 @@
-import { getLeadStrength, isSmallSample, MIN_DIFFERENCE_STRENGTH } from '../significance'
-import type { Rate } from '../summaries/rates'
+import { getLeadStrength, isSmallSample, MIN_DIFFERENCE_STRENGTH } from '@/statistics/significance'
+import type { Rate } from '@/statistics/summaries/rates'
 
 export interface RateChange {
     /** The difference of the two rounded percentages, so that it matches the figures shown. */

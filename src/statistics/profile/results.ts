@@ -1,5 +1,5 @@
-import type { Counts } from '../counts/types'
-import type { Rate } from '../summaries/rates'
+import type { Counts } from '@/statistics/counts/types'
+import type { Rate } from '@/statistics/summaries/rates'
 import type { GoalBalance, PlayerSet } from './playerSets'
 
 export type SetResult = 'won' | 'lost' | 'drawn'

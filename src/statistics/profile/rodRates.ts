@@ -1,8 +1,8 @@
-import type { Counts } from '../counts/types'
-import { getConversion } from '../summaries/attack'
-import { getClearancesKept, getShotsStopped } from '../summaries/defense'
-import { getPassSuccess } from '../summaries/midfield'
-import type { Rate } from '../summaries/rates'
+import type { Counts } from '@/statistics/counts/types'
+import { getConversion } from '@/statistics/summaries/attack'
+import { getClearancesKept, getShotsStopped } from '@/statistics/summaries/defense'
+import { getPassSuccess } from '@/statistics/summaries/midfield'
+import type { Rate } from '@/statistics/summaries/rates'
 
 /** The rates by which a player's level is followed and compared. */
 export const ROD_RATE_NAMES = [

@@ -1,14 +1,14 @@
 import {
-    GOAL_PARTS,
-    PASS_ROUTES,
     type Counts,
+    GOAL_PARTS,
     type GoalPart,
+    PASS_ROUTES,
     type PassRoute,
-} from '../counts/types'
-import { findHabit, type Habit } from '../habits'
-import { summarizeAttack } from '../summaries/attack'
-import { summarizeMidfield } from '../summaries/midfield'
-import { summarizeTempo, type TempoSummary } from '../summaries/tempo'
+} from '@/statistics/counts/types'
+import { findHabit, type Habit } from '@/statistics/habits'
+import { summarizeAttack } from '@/statistics/summaries/attack'
+import { summarizeMidfield } from '@/statistics/summaries/midfield'
+import { summarizeTempo, type TempoSummary } from '@/statistics/summaries/tempo'
 
 export interface Scouting {
     shots: Habit<GoalPart>

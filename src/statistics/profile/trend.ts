@@ -1,6 +1,6 @@
 import dayjs from 'dayjs'
 import sumBy from 'lodash/sumBy'
-import type { Rate } from '../summaries/rates'
+import type { Rate } from '@/statistics/summaries/rates'
 import type { PlayerSet } from './playerSets'
 import { compareRates, type RateChange } from './rateChange'
 import { poolRate, sumTotals } from './results'

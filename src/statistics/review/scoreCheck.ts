@@ -1,16 +1,16 @@
 import { pairs } from 'd3-array'
 import findLast from 'lodash/findLast'
 import partition from 'lodash/partition'
+import { MAX_DEAD_BALL_MS, splitRallies } from '@/statistics/events/rallySplitting'
 import {
-    DEFAULT_GOALS_PER_LEG,
-    OPPOSING_SIDE,
     type BySide,
+    DEFAULT_GOALS_PER_LEG,
     type GameSet,
     type Goal,
+    OPPOSING_SIDE,
     type Possession,
     type Side,
 } from '@/types'
-import { MAX_DEAD_BALL_MS, splitRallies } from '../events/rallySplitting'
 
 /** Sets are played to one of these, depending on the house or tournament rules. */
 const WINNING_SCORES = [5, 7, 10]

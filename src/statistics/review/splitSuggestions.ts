@@ -1,4 +1,4 @@
-import { OPPOSING_SIDE, type BySide, type Goal, type SetRecord, type TimeRange } from '@/types'
+import { type BySide, type Goal, OPPOSING_SIDE, type SetRecord, type TimeRange } from '@/types'
 import { listWinningScores } from './scoreCheck'
 
 /** Fetching the ball and serving takes less; changing sides or a rest between sets takes more. */

@@ -1,5 +1,5 @@
-import { getRodCounts } from '../counts/pooling'
-import type { Counts, GoalPart, MapMark } from '../counts/types'
+import { getRodCounts } from '@/statistics/counts/pooling'
+import type { Counts, GoalPart, MapMark } from '@/statistics/counts/types'
 import { getRate, getTotal, type Rate } from './rates'
 
 export interface AttackSummary {

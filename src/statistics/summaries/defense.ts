@@ -1,7 +1,7 @@
+import { getRodCounts } from '@/statistics/counts/pooling'
+import type { Counts, Destination } from '@/statistics/counts/types'
 import type { ByRod } from '@/types'
-import { getRodCounts } from '../counts/pooling'
-import type { Counts, Destination } from '../counts/types'
-import { getRate, getTotal, sumTally, type Rate } from './rates'
+import { getRate, getTotal, type Rate, sumTally } from './rates'
 
 export interface Clearances {
     /** The sum of `toMidfield`, `toAttack` and `intercepted`. */

@@ -1,6 +1,6 @@
-import { getRodCounts } from '../counts/pooling'
-import type { Counts, Destination, MapMark, PassRoute, Tally } from '../counts/types'
-import { getRate, getTotal, sumTally, type Rate } from './rates'
+import { getRodCounts } from '@/statistics/counts/pooling'
+import type { Counts, Destination, MapMark, PassRoute, Tally } from '@/statistics/counts/types'
+import { getRate, getTotal, type Rate, sumTally } from './rates'
 
 export interface MidfieldSummary {
     possessions: number

@@ -1,7 +1,7 @@
-import { RODS, type ByRod, type Rod } from '@/types'
-import { getRodCounts } from '../counts/pooling'
-import type { Counts, Destination, Tally } from '../counts/types'
-import type { BallOrigin } from '../events/types'
+import { getRodCounts } from '@/statistics/counts/pooling'
+import type { Counts, Destination, Tally } from '@/statistics/counts/types'
+import type { BallOrigin } from '@/statistics/events/types'
+import { type ByRod, type Rod, RODS } from '@/types'
 import { getTotal, sumTally } from './rates'
 
 export interface RodPossession {

@@ -1,5 +1,5 @@
-import { getRodCounts } from '../counts/pooling'
-import type { Counts, Tally, TotalName } from '../counts/types'
+import { getRodCounts } from '@/statistics/counts/pooling'
+import type { Counts, Tally, TotalName } from '@/statistics/counts/types'
 import type { Rod } from '@/types'
 
 /** A rate keeps its counts, so that it can be shown with them and pooled. */

@@ -1,5 +1,5 @@
+import type { Counts } from '@/statistics/counts/types'
 import type { ByRod } from '@/types'
-import type { Counts } from '../counts/types'
 import { getConversion } from './attack'
 import { getClearances } from './defense'
 import { getPassSuccess } from './midfield'

@@ -1,7 +1,7 @@
 import { quantileSorted } from 'd3-array'
+import { getRodCounts } from '@/statistics/counts/pooling'
+import type { Counts } from '@/statistics/counts/types'
 import { RODS } from '@/types'
-import { getRodCounts } from '../counts/pooling'
-import type { Counts } from '../counts/types'
 import type { Rate } from './rates'
 
 /** Fewer samples can lie close together by chance. */

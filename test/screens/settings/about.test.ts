@@ -1,6 +1,6 @@
-import { dependencies, version } from '../../../package.json'
 import licenses from '@/screens/settings/licenses.json'
 import { APP_VERSION } from '@/utils/appVersion'
+import { dependencies, version } from '../../../package.json'
 
 it('shows the version of package.json', () => {
     expect(APP_VERSION).toBe(version)

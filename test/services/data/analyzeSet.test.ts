@@ -1,13 +1,3 @@
-import { CannedBallTracker } from '../../../dev/tracker/cannedBallTracker'
-import {
-    CALIBRATION,
-    createCalibratedSet,
-    createDoneSet,
-    confirmAllGoals,
-    listVideoNames,
-    startTestApp,
-    type TestApp,
-} from './testApp'
 import { Track } from '@/analysis'
 import { analyzeSet } from '@/services/data/analysis/analyzeSet'
 import { cancelAnalysis } from '@/services/data/analysis/cancelAnalysis'
@@ -15,6 +5,16 @@ import { saveCalibration } from '@/services/data/calibration/saveCalibration'
 import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
 import { loadTrack } from '@/services/data/sets/loadTrack'
 import { TrackerError } from '@/services/device/ballTracker'
+import { CannedBallTracker } from '../../../dev/tracker/cannedBallTracker'
+import {
+    CALIBRATION,
+    confirmAllGoals,
+    createCalibratedSet,
+    createDoneSet,
+    listVideoNames,
+    startTestApp,
+    type TestApp,
+} from './testApp'
 
 let app: TestApp
 let setId: string

@@ -1,7 +1,5 @@
 import * as fc from 'fast-check'
 import set from 'lodash/set'
-import { generateSeason } from '../../../dev/sampleSeason/generateSeason'
-import { createAnalyzedSet, createDoneSet, startTestApp, type TestApp } from './testApp'
 import {
     MAX_BACKUP_MEGABYTES,
     parseBackup,
@@ -16,6 +14,8 @@ import { renamePlayer } from '@/services/data/players/renamePlayer'
 import { deleteSet } from '@/services/data/sets/deleteSet'
 import { listCountedSets } from '@/services/data/statistics/listCountedSets'
 import { playerNameSchema } from '@/services/validation'
+import { generateSeason } from '../../../dev/sampleSeason/generateSeason'
+import { createAnalyzedSet, createDoneSet, startTestApp, type TestApp } from './testApp'
 
 const library = generateSeason({ seed: 3, playerCount: 8, setCount: 4, endAt: 0 })
 const backupText = serializeBackup({ ...library, createdAt: 0 })

@@ -1,11 +1,11 @@
-import { competitionFactory, setupFactory, buildTeams } from '../../factories'
-import { listVideoNames, recordVideo, startTestApp, type TestApp } from './testApp'
 import { deleteOrphanedVideo } from '@/services/data/recordings/deleteOrphanedVideo'
 import { listOrphanedVideos } from '@/services/data/recordings/listOrphanedVideos'
 import { createSet } from '@/services/data/sets/createSet'
 import { importVideo } from '@/services/data/sets/importVideo'
 import { TrackerError, type VideoInfo } from '@/services/device/ballTracker'
 import type { GameSet } from '@/types'
+import { buildTeams, competitionFactory, setupFactory } from '../../factories'
+import { listVideoNames, recordVideo, startTestApp, type TestApp } from './testApp'
 
 const setup = setupFactory.build()
 let app: TestApp

@@ -1,4 +1,7 @@
 import Papa from 'papaparse'
+import { restoreBackup } from '@/services/data/backup/restoreBackup'
+import { shareCsv } from '@/services/data/export/shareCsv'
+import type { GameSet } from '@/types'
 import {
     buildTeams,
     competitionFactory,
@@ -8,9 +11,6 @@ import {
     possessionFactory,
 } from '../../factories'
 import { startTestApp } from './testApp'
-import { restoreBackup } from '@/services/data/backup/restoreBackup'
-import { shareCsv } from '@/services/data/export/shareCsv'
-import type { GameSet } from '@/types'
 
 type CsvRow = Record<string, string>
 

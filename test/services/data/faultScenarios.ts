@@ -1,15 +1,3 @@
-import { generateSeason } from '../../../dev/sampleSeason/generateSeason'
-import { buildTeams, setupFactory } from '../../factories'
-import {
-    BETWEEN_GOALS_MS,
-    CALIBRATION,
-    createAnalyzedSet,
-    createCalibratedSet,
-    createConfirmedSet,
-    createDoneSet,
-    recordVideo,
-    type TestApp,
-} from './testApp'
 import { analyzeSet } from '@/services/data/analysis/analyzeSet'
 import type { AppContext } from '@/services/data/appContext'
 import { restoreBackup } from '@/services/data/backup/restoreBackup'
@@ -24,6 +12,18 @@ import { deleteSet } from '@/services/data/sets/deleteSet'
 import { importVideo } from '@/services/data/sets/importVideo'
 import { updateSet } from '@/services/data/sets/updateSet'
 import { deleteAllData } from '@/services/data/storage/deleteAllData'
+import { generateSeason } from '../../../dev/sampleSeason/generateSeason'
+import { buildTeams, setupFactory } from '../../factories'
+import {
+    BETWEEN_GOALS_MS,
+    CALIBRATION,
+    createAnalyzedSet,
+    createCalibratedSet,
+    createConfirmedSet,
+    createDoneSet,
+    recordVideo,
+    type TestApp,
+} from './testApp'
 
 export type Operation = (context: AppContext) => Promise<unknown>
 

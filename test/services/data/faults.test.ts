@@ -1,9 +1,9 @@
-import { type FaultKind, injectFault } from './faultInjection'
-import { SCENARIOS } from './faultScenarios'
-import { listVideoNames, startTestApp, type TestApp } from './testApp'
 import { createAppContext } from '@/services/data/appContext'
 import { listOrphanedVideos } from '@/services/data/recordings/listOrphanedVideos'
 import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
+import { type FaultKind, injectFault } from './faultInjection'
+import { SCENARIOS } from './faultScenarios'
+import { listVideoNames, startTestApp, type TestApp } from './testApp'
 
 interface StoredState {
     sets: Record<string, unknown>[]

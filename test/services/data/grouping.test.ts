@@ -1,4 +1,3 @@
-import { createAnalyzedSet, createDoneSet, startTestApp, type TestApp } from './testApp'
 import { assignMatches } from '@/services/data/competitions/assignMatches'
 import { assignSets } from '@/services/data/competitions/assignSets'
 import { createCompetition } from '@/services/data/competitions/createCompetition'
@@ -8,6 +7,7 @@ import { updateCompetition } from '@/services/data/competitions/updateCompetitio
 import { listSets } from '@/services/data/sets/listSets'
 import { updateSet } from '@/services/data/sets/updateSet'
 import type { Competition } from '@/types'
+import { createAnalyzedSet, createDoneSet, startTestApp, type TestApp } from './testApp'
 
 let app: TestApp
 let tournament: Competition

@@ -1,6 +1,3 @@
-import { generateSeason } from '../../../dev/sampleSeason/generateSeason'
-import { buildTeams } from '../../factories'
-import { createConfirmedSet, createDoneSet, startTestApp, type TestApp } from './testApp'
 import { restoreBackup } from '@/services/data/backup/restoreBackup'
 import { createPlayer } from '@/services/data/players/createPlayer'
 import { deletePlayer } from '@/services/data/players/deletePlayer'
@@ -9,6 +6,9 @@ import { listPlayerSets } from '@/services/data/profiles/listPlayerSets'
 import { listRoster } from '@/services/data/profiles/listRoster'
 import { updateSet } from '@/services/data/sets/updateSet'
 import { buildProfile, type Profile } from '@/statistics/profile'
+import { generateSeason } from '../../../dev/sampleSeason/generateSeason'
+import { buildTeams } from '../../factories'
+import { createConfirmedSet, createDoneSet, startTestApp, type TestApp } from './testApp'
 
 let app: TestApp
 

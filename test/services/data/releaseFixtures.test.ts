@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import initSqlJs from 'sql.js'
-import { createSqlJsConnection } from '../../../dev/database/sqlJsConnection'
-import { createFakeServices } from '../../fakes/createFakeServices'
-import { confirmAllGoals, startTestApp, type TestApp } from './testApp'
 import { parseBackup } from '@/services/data/backup/backupFile'
 import { loadLibrary } from '@/services/data/backup/library'
 import { restoreBackup } from '@/services/data/backup/restoreBackup'
@@ -11,6 +8,9 @@ import { finishReview } from '@/services/data/review/finishReview'
 import { listSets } from '@/services/data/sets/listSets'
 import { loadTrack } from '@/services/data/sets/loadTrack'
 import { listCountedSets } from '@/services/data/statistics/listCountedSets'
+import { createSqlJsConnection } from '../../../dev/database/sqlJsConnection'
+import { createFakeServices } from '../../fakes/createFakeServices'
+import { confirmAllGoals, startTestApp, type TestApp } from './testApp'
 
 // Release 1.0.0 wrote these files. They are never regenerated; a new format adds its own.
 const readFixture = (name: string): Buffer => readFileSync(join(__dirname, '../../fixtures', name))

@@ -1,3 +1,12 @@
+import { loadFrame } from '@/services/data/calibration/loadFrame'
+import { listOrphanedVideos } from '@/services/data/recordings/listOrphanedVideos'
+import { deleteGoal } from '@/services/data/review/deleteGoal'
+import { finishReview } from '@/services/data/review/finishReview'
+import { saveGoal } from '@/services/data/review/saveGoal'
+import { startManualReview } from '@/services/data/review/startManualReview'
+import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
+import { loadTrack } from '@/services/data/sets/loadTrack'
+import { deriveSetStatistics } from '@/statistics'
 import { goalFactory } from '../../factories'
 import {
     createAnalyzedSet,
@@ -8,15 +17,6 @@ import {
     startTestApp,
     type TestApp,
 } from './testApp'
-import { loadFrame } from '@/services/data/calibration/loadFrame'
-import { listOrphanedVideos } from '@/services/data/recordings/listOrphanedVideos'
-import { deleteGoal } from '@/services/data/review/deleteGoal'
-import { finishReview } from '@/services/data/review/finishReview'
-import { saveGoal } from '@/services/data/review/saveGoal'
-import { startManualReview } from '@/services/data/review/startManualReview'
-import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
-import { loadTrack } from '@/services/data/sets/loadTrack'
-import { deriveSetStatistics } from '@/statistics'
 
 let app: TestApp
 

@@ -1,10 +1,10 @@
-import { buildTeams } from '../../factories'
-import { createDoneSet, startTestApp, type TestApp } from './testApp'
 import { createPlayer } from '@/services/data/players/createPlayer'
 import { deletePlayer } from '@/services/data/players/deletePlayer'
 import { listPlayers } from '@/services/data/players/listPlayers'
 import { renamePlayer } from '@/services/data/players/renamePlayer'
 import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
+import { buildTeams } from '../../factories'
+import { createDoneSet, startTestApp, type TestApp } from './testApp'
 
 let app: TestApp
 

@@ -1,11 +1,3 @@
-import { buildTeams, competitionFactory, gameSetFactory, playerFactory } from '../../factories'
-import {
-    BETWEEN_GOALS_MS,
-    createConfirmedSet,
-    listVideoNames,
-    startTestApp,
-    type TestApp,
-} from './testApp'
 import { renamePlayer } from '@/services/data/players/renamePlayer'
 import { finishReview } from '@/services/data/review/finishReview'
 import { splitRecord } from '@/services/data/review/splitRecord'
@@ -16,6 +8,14 @@ import { loadTrack } from '@/services/data/sets/loadTrack'
 import { updateSet } from '@/services/data/sets/updateSet'
 import { competitionNameSchema } from '@/services/validation'
 import type { LineupSegment, SetFormat } from '@/types'
+import { buildTeams, competitionFactory, gameSetFactory, playerFactory } from '../../factories'
+import {
+    BETWEEN_GOALS_MS,
+    createConfirmedSet,
+    listVideoNames,
+    startTestApp,
+    type TestApp,
+} from './testApp'
 
 describe('splitSet', () => {
     let app: TestApp

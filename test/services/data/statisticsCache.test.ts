@@ -1,3 +1,7 @@
+import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
+import { updateSet } from '@/services/data/sets/updateSet'
+import { listCountedSets } from '@/services/data/statistics/listCountedSets'
+import { deriveSetStatistics, encodeInterval } from '@/statistics'
 import { buildTeams } from '../../factories'
 import {
     BETWEEN_GOALS_MS,
@@ -6,10 +10,6 @@ import {
     startTestApp,
     type TestApp,
 } from './testApp'
-import { loadSetDetail } from '@/services/data/sets/loadSetDetail'
-import { updateSet } from '@/services/data/sets/updateSet'
-import { listCountedSets } from '@/services/data/statistics/listCountedSets'
-import { deriveSetStatistics, encodeInterval } from '@/statistics'
 
 let app: TestApp
 let setId: string

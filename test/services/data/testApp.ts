@@ -1,6 +1,3 @@
-import { SAMPLE_CORNERS, SAMPLE_DURATION_MS } from '../../../dev/sample/sampleTrack'
-import { setupFactory } from '../../factories'
-import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices'
 import { analyzeSet } from '@/services/data/analysis/analyzeSet'
 import { type AppContext, createAppContext } from '@/services/data/appContext'
 import { saveCalibration } from '@/services/data/calibration/saveCalibration'
@@ -10,6 +7,9 @@ import { saveGoal } from '@/services/data/review/saveGoal'
 import { createSet } from '@/services/data/sets/createSet'
 import { startApp } from '@/services/data/startApp'
 import type { SetSetup } from '@/types'
+import { SAMPLE_CORNERS, SAMPLE_DURATION_MS } from '../../../dev/sample/sampleTrack'
+import { setupFactory } from '../../factories'
+import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices'
 
 export interface TestApp extends AppContext {
     services: FakeServices

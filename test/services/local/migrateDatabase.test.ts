@@ -1,9 +1,9 @@
 import { getTableConfig } from 'drizzle-orm/sqlite-core'
-import { playerFactory } from '../../factories'
-import { startTestApp, type TestApp } from '../data/testApp'
 import { migrateDatabase } from '@/services/local/migrateDatabase'
 import { MIGRATIONS } from '@/services/local/migrations'
 import * as schema from '@/services/local/schema'
+import { playerFactory } from '../../factories'
+import { startTestApp, type TestApp } from '../data/testApp'
 
 const player = playerFactory.build()
 let app: TestApp

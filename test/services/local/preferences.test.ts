@@ -1,5 +1,5 @@
-import { FakeKeyValueStore } from '../../fakes/fakeKeyValueStore'
 import { createPreferenceRepository } from '@/services/local/preferences'
+import { FakeKeyValueStore } from '../../fakes/fakeKeyValueStore'
 
 it('keeps the other preferences when one is saved', async () => {
     const preferences = createPreferenceRepository(new FakeKeyValueStore())

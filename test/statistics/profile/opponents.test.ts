@@ -1,4 +1,4 @@
-import { listOpponentRows, sortOpponentRows, type OpponentColumn } from '@/statistics/profile'
+import { listOpponentRows, type OpponentColumn, sortOpponentRows } from '@/statistics/profile'
 import { buildAttacks, buildPlayerSets, buildSingles, GOAL_OF_B } from './buildPlayerSets'
 
 const rows = listOpponentRows(

@@ -1,8 +1,8 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler'
+import type { FrameRect } from '@/components/organisms/video/frameLayout'
 import type { Point } from '@/types'
-import type { FrameRect } from '../video/frameLayout'
 
 export interface FrameTapTargetProps {
     label: string

@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useDerivedValue } from 'react-native-reanimated'
-import { usePointDrag, type DraggablePoints } from '@/hooks/calibration/usePointDrag'
+import { type DraggablePoints, usePointDrag } from '@/hooks/calibration/usePointDrag'
 import { createStyleHook, RADIUS } from '@/theme'
 import { Magnifier } from './Magnifier'
 

@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
+import type { Margins } from '@/components/organisms/video/frameLayout'
 import type { CalibrationState } from '@/hooks/calibration/useCalibration'
 import { COLOR_LABELS } from '@/utils/labels'
-import type { Margins } from '../video/frameLayout'
 import { FrameEditor, HANDLE_MARGINS } from './FrameEditor'
 import { TableOutline } from './TableOutline'
 

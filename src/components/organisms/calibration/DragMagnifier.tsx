@@ -2,14 +2,14 @@ import type { JSX } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, {
     clamp,
+    type SharedValue,
     useAnimatedStyle,
     useDerivedValue,
-    type SharedValue,
 } from 'react-native-reanimated'
+import { type FrameRect, toViewportPoint } from '@/components/organisms/video/frameLayout'
 import type { Size } from '@/hooks/useMeasuredSize'
 import { DARK_PALETTE, RADIUS } from '@/theme'
 import type { Point } from '@/types'
-import { toViewportPoint, type FrameRect } from '../video/frameLayout'
 import { Magnifier } from './Magnifier'
 
 const SIZE = 116

@@ -1,12 +1,16 @@
 import type { JSX, ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
+import {
+    fitFrameAndPoints,
+    type FrameRect,
+    type Margins,
+} from '@/components/organisms/video/frameLayout'
+import { videoStyles } from '@/components/organisms/video/videoStyles'
 import type { DraggablePoints } from '@/hooks/calibration/usePointDrag'
-import { useMeasuredSize, type Size } from '@/hooks/useMeasuredSize'
+import { type Size, useMeasuredSize } from '@/hooks/useMeasuredSize'
 import { DARK_PALETTE, DARK_THEME, SPACING, ThemeContext } from '@/theme'
 import type { Point } from '@/types'
-import { fitFrameAndPoints, type FrameRect, type Margins } from '../video/frameLayout'
-import { videoStyles } from '../video/videoStyles'
 import { DragMagnifier } from './DragMagnifier'
 import { PointHandle } from './PointHandle'
 

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 import { TeamSwatch } from '@/components/atoms/TeamSwatch'
-import { useMeasuredSize, type Size } from '@/hooks/useMeasuredSize'
+import { videoStyles } from '@/components/organisms/video/videoStyles'
+import { type Size, useMeasuredSize } from '@/hooks/useMeasuredSize'
 import { SPACING } from '@/theme'
 import type { Point, TeamColor } from '@/types'
 import { COLOR_LABELS } from '@/utils/labels'
-import { videoStyles } from '../video/videoStyles'
 
 const GAP = SPACING.md
 

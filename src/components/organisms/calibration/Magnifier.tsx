@@ -1,10 +1,10 @@
 import type { JSX } from 'react'
 import { Image, StyleSheet, View, type ViewProps } from 'react-native'
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated'
+import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated'
+import { VIDEO_BACKGROUND } from '@/components/organisms/video/videoStyles'
 import type { Size } from '@/hooks/useMeasuredSize'
 import { DARK_PALETTE } from '@/theme'
 import type { Point } from '@/types'
-import { VIDEO_BACKGROUND } from '../video/videoStyles'
 
 const CROSSHAIR_LENGTH = 30
 

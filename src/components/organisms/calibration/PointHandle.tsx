@@ -1,11 +1,11 @@
 import type { JSX } from 'react'
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
-import { limitPoint, usePointDrag, type DraggablePoints } from '@/hooks/calibration/usePointDrag'
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
+import { type FrameRect, toViewportPoint } from '@/components/organisms/video/frameLayout'
+import { type DraggablePoints, limitPoint, usePointDrag } from '@/hooks/calibration/usePointDrag'
 import { applyOpacity, RADIUS, TOUCH_TARGET } from '@/theme'
 import type { Point } from '@/types'
-import { toViewportPoint, type FrameRect } from '../video/frameLayout'
 
 const RING_SIZE = 40
 const DOT_SIZE = 6

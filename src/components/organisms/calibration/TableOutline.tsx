@@ -1,14 +1,18 @@
-import { useState, type JSX } from 'react'
+import { type JSX, useState } from 'react'
 import { View } from 'react-native'
-import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated'
+import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated'
 import Svg, { G, Polygon, Polyline } from 'react-native-svg'
 import { scheduleOnRN } from 'react-native-worklets'
 import { computeTableToImage, getRodX, projectPoint, validateCorners } from '@/analysis'
+import {
+    formatSvgPoints,
+    type FrameRect,
+    toViewportPoint,
+} from '@/components/organisms/video/frameLayout'
+import { VIDEO_SCRIM, videoStyles } from '@/components/organisms/video/videoStyles'
 import type { Size } from '@/hooks/useMeasuredSize'
 import { useTheme } from '@/theme'
-import { SIDES, TABLE_RODS, type BySide, type Corners, type Point, type TeamSlot } from '@/types'
-import { formatSvgPoints, toViewportPoint, type FrameRect } from '../video/frameLayout'
-import { VIDEO_SCRIM, videoStyles } from '../video/videoStyles'
+import { type BySide, type Corners, type Point, SIDES, TABLE_RODS, type TeamSlot } from '@/types'
 import { GoalLabel } from './GoalLabel'
 
 const GOAL_LINE_X: BySide<number> = { A: 0, B: 1 }

@@ -4,13 +4,13 @@ import { AppText } from '@/components/atoms/AppText'
 import { IconButton } from '@/components/atoms/IconButton'
 import { LinkButton } from '@/components/atoms/LinkButton'
 import { Row } from '@/components/atoms/Row'
+import { Scrubber } from '@/components/organisms/video/Scrubber'
+import { TimeLabel } from '@/components/organisms/video/TimeLabel'
 import type { StillFrame } from '@/hooks/calibration/useStillFrame'
 import type { Trim } from '@/hooks/calibration/useTrim'
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/theme'
 import type { TimeRange } from '@/types'
 import { formatVideoTime } from '@/utils/formatTime'
-import { Scrubber } from '../video/Scrubber'
-import { TimeLabel } from '../video/TimeLabel'
 
 export interface TrimControlsProps {
     bounds: TimeRange

@@ -1,4 +1,4 @@
-import { useState, type JSX } from 'react'
+import { type JSX, useState } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import type { Capture } from '@/hooks/capture/useCapture'
 import { useInputLock } from '@/hooks/useInputLock'

@@ -1,5 +1,5 @@
 import orderBy from 'lodash/orderBy'
-import { useMemo, useState, type JSX } from 'react'
+import { type JSX, useMemo, useState } from 'react'
 import { CardList } from '@/components/molecules/CardList'
 import { ChipGroup } from '@/components/molecules/ChipGroup'
 import { usePlayerNames } from '@/hooks/usePlayerNames'

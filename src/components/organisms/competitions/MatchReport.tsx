@@ -1,4 +1,4 @@
-import { useMemo, type JSX } from 'react'
+import { type JSX, useMemo } from 'react'
 import { ScreenHeader } from '@/components/molecules/ScreenHeader'
 import { createReportTabs } from '@/components/organisms/report/createReportTabs'
 import { hasRodStatistics } from '@/components/organisms/report/reportSubject'

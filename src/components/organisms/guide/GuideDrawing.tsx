@@ -1,4 +1,4 @@
-import { useId, type JSX } from 'react'
+import { type JSX, useId } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg'
 import { TableShapes } from '@/components/drawings/TableShapes'

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useMemo, type JSX } from 'react'
+import { type JSX, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/atoms/FloatingButton'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
@@ -9,9 +9,9 @@ import { useLayout } from '@/hooks/useLayout'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import type { SetListItem } from '@/services/data/sets/listSets'
 import { HINGE_GUTTER, SPACING } from '@/theme'
+import { type DayRow, groupIntoDayRows } from '@/utils/dayRows'
 import { formatDayHeading, formatTimeOfDay } from '@/utils/formatTime'
 import { formatSetOccasion } from '@/utils/labels'
-import { groupIntoDayRows, type DayRow } from '@/utils/dayRows'
 import { OrphanedVideoList } from './OrphanedVideoList'
 
 export interface SetListProps {

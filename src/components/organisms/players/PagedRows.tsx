@@ -1,4 +1,4 @@
-import { Fragment, useState, type JSX, type ReactNode } from 'react'
+import { Fragment, type JSX, type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/atoms/Button'
 import { Divider } from '@/components/atoms/Divider'

@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { RADIUS, useTheme, type Palette } from '@/theme'
+import { type Palette, RADIUS, useTheme } from '@/theme'
 
 export interface ShareBarProps {
     parts: readonly { amount: number; tone: keyof Palette }[]

@@ -1,3 +1,4 @@
+import { formatRate } from '@/components/organisms/report/reportText'
 import { isSmallSample, MIN_FINDING_SAMPLE_COUNT, type Rate } from '@/statistics'
 import type {
     PlayerTotals,
@@ -9,7 +10,6 @@ import type {
 import type { Palette } from '@/theme'
 import type { SetFormat } from '@/types'
 import { formatCount, formatInteger, formatPercent, formatScore } from '@/utils/formatNumber'
-import { formatRate } from '../report/reportText'
 
 export const FORMAT_FILTER_LABELS: Record<SetFormat, string> = {
     '1v1': 'Singles',

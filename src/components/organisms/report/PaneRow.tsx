@@ -1,6 +1,5 @@
 import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-
 import { HINGE_GUTTER } from '@/theme'
 
 export interface PaneRowProps {

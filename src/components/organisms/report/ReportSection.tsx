@@ -1,6 +1,5 @@
-import { useMemo, useState, type JSX } from 'react'
+import { type JSX, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-
 import { Notice } from '@/components/molecules/Notice'
 import { useLayout } from '@/hooks/useLayout'
 import { summarizeTempo, TEMPO_SCOPES, type TempoScope } from '@/statistics'
@@ -10,7 +9,7 @@ import { TempoCard } from './cards/TempoCard'
 import { CardStack } from './CardStack'
 import { PaneRow } from './PaneRow'
 import type { ReportFilters, ReportSubject, ReportSubjects } from './reportSubject'
-import { SECTIONS, type SectionKey } from './sections'
+import { type SectionKey, SECTIONS } from './sections'
 import { TempoScopeChips } from './TempoScopeChips'
 
 export interface ReportSectionProps {

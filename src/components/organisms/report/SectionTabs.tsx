@@ -1,7 +1,7 @@
-import { useState, type JSX, type ReactNode } from 'react'
+import { type JSX, type ReactNode, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
-import { TabBar, TabView, type TabDescriptor } from 'react-native-tab-view'
+import { TabBar, type TabDescriptor, TabView } from 'react-native-tab-view'
 import { useLayout } from '@/hooks/useLayout'
 import { createStyleHook, SPACING, TOUCH_TARGET, TYPE_SCALE, useTheme } from '@/theme'
 

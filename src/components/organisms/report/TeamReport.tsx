@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import { useLayout } from '@/hooks/useLayout'
 import { SPACING } from '@/theme'
 import { PaneHeaders } from './PaneHeaders'
-import { Scoreboard, type ReportTeams } from './Scoreboard'
-import { SectionTabs, type SectionTab } from './SectionTabs'
+import { type ReportTeams, Scoreboard } from './Scoreboard'
+import { type SectionTab, SectionTabs } from './SectionTabs'
 
 export interface TeamReportProps {
     teams: ReportTeams

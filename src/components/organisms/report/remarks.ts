@@ -1,10 +1,10 @@
 import {
+    type Finding,
+    type FindingTopic,
     listFindings,
     selectKeyFindings,
     summarizeTempo,
     TEMPO_SCOPES,
-    type Finding,
-    type FindingTopic,
 } from '@/statistics'
 import type { ReportSubject, ReportSubjects } from './reportSubject'
 import { describeFinding, type Statement } from './reportText'

@@ -1,4 +1,4 @@
-import { READABLE_IQR_MS, type Quartiles, type TempoScope, type TempoSummary } from '@/statistics'
+import { type Quartiles, READABLE_IQR_MS, type TempoScope, type TempoSummary } from '@/statistics'
 import { formatCount } from '@/utils/formatNumber'
 import { formatSeconds, type Statement } from './reportText'
 

@@ -2,11 +2,15 @@ import type { JSX } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, G, Path } from 'react-native-svg'
 import type { Track } from '@/analysis'
-import { usePlaybackTime, type PlaybackClock } from '@/hooks/playback/playbackClock'
+import {
+    fitFrame,
+    formatSvgPoints,
+    toViewportPoint,
+} from '@/components/organisms/video/frameLayout'
+import { VIDEO_SCRIM, videoStyles } from '@/components/organisms/video/videoStyles'
+import { type PlaybackClock, usePlaybackTime } from '@/hooks/playback/playbackClock'
 import type { Size } from '@/hooks/useMeasuredSize'
 import { DARK_PALETTE } from '@/theme'
-import { fitFrame, formatSvgPoints, toViewportPoint } from '../video/frameLayout'
-import { VIDEO_SCRIM, videoStyles } from '../video/videoStyles'
 import { computeTrail } from './computeTrail'
 
 /** As a share of the frame's longer side: wide enough to leave the ball itself in view. */

@@ -4,7 +4,7 @@ import { Card } from '@/components/atoms/Card'
 import { getScoreResult, ScoreLine } from '@/components/molecules/ScoreLine'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import { SPACING } from '@/theme'
-import { OPPOSING_SIDE, SIDES, type GameSet } from '@/types'
+import { type GameSet, OPPOSING_SIDE, SIDES } from '@/types'
 
 export interface FinalScoreProps {
     set: GameSet

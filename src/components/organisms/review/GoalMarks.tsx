@@ -1,8 +1,8 @@
-import { memo, type JSX } from 'react'
+import { type JSX, memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { getTrackPercent } from '@/components/organisms/video/Scrubber'
 import { RADIUS, useTheme } from '@/theme'
 import type { GameSet, Goal } from '@/types'
-import { getTrackPercent } from '../video/Scrubber'
 
 const MARK_WIDTH = 4
 

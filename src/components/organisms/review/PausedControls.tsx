@@ -2,9 +2,9 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/atoms/Button'
 import { IconButton } from '@/components/atoms/IconButton'
+import { videoStyles } from '@/components/organisms/video/videoStyles'
 import type { Playback } from '@/hooks/playback/usePlayback'
 import { DARK_THEME, SPACING, ThemeContext } from '@/theme'
-import { videoStyles } from '../video/videoStyles'
 
 /** On a long video, a dp of the scrubber spans more than this. */
 const SKIP_MS = 5000

@@ -3,13 +3,13 @@ import { AppText } from '@/components/atoms/AppText'
 import { IconButton } from '@/components/atoms/IconButton'
 import type { MenuItem } from '@/components/molecules/MenuButton'
 import { ScreenHeader } from '@/components/molecules/ScreenHeader'
+import { UnfinishedSetMenu } from '@/components/organisms/UnfinishedSetMenu'
 import type { Review } from '@/hooks/review/useReview'
 import { useLayout } from '@/hooks/useLayout'
 import { useReplaceScreen } from '@/hooks/useReplaceScreen'
 import { SIDES } from '@/types'
 import { formatCountOfTotal } from '@/utils/formatNumber'
 import { COLOR_LABELS } from '@/utils/labels'
-import { UnfinishedSetMenu } from '../UnfinishedSetMenu'
 
 export interface ReviewHeaderProps {
     review: Review

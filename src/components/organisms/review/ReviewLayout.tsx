@@ -2,9 +2,9 @@ import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { Row } from '@/components/atoms/Row'
 import { BottomBar } from '@/components/molecules/BottomBar'
-import { useLayout, type Layout } from '@/hooks/useLayout'
+import { VideoBackdrop } from '@/components/organisms/video/VideoBackdrop'
+import { type Layout, useLayout } from '@/hooks/useLayout'
 import { createStyleHook, DARK_THEME, HINGE_GUTTER, SPACING, ThemeContext } from '@/theme'
-import { VideoBackdrop } from '../video/VideoBackdrop'
 
 /** The most that the video takes of the window's height, so that the list keeps some rows. */
 const MAX_VIDEO_SHARE = 0.3

@@ -1,5 +1,5 @@
 import partition from 'lodash/partition'
-import { useState, type JSX } from 'react'
+import { type JSX, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Button } from '@/components/atoms/Button'

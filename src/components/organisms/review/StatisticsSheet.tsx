@@ -6,12 +6,12 @@ import { Row } from '@/components/atoms/Row'
 import { Sheet } from '@/components/molecules/Sheet'
 import type { Review } from '@/hooks/review/useReview'
 import {
+    type Counts,
     getClearancesKept,
     getConversion,
     getPassSuccess,
-    summarizeMidfield,
-    type Counts,
     type Rate,
+    summarizeMidfield,
 } from '@/statistics'
 import { SPACING } from '@/theme'
 import { SIDES } from '@/types'

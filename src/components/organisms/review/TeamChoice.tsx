@@ -4,7 +4,7 @@ import { AppText } from '@/components/atoms/AppText'
 import { Touchable } from '@/components/atoms/Touchable'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import { applyOpacity, createStyleHook, RADIUS, SPACING } from '@/theme'
-import { SIDES, type BySide, type Side, type TeamSlot } from '@/types'
+import { type BySide, type Side, SIDES, type TeamSlot } from '@/types'
 import { COLOR_LABELS } from '@/utils/labels'
 import { TeamLabel } from './TeamLabel'
 

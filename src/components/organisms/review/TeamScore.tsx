@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
 import { AppText } from '@/components/atoms/AppText'
-import { useTheme, type TextVariant } from '@/theme'
+import { type TextVariant, useTheme } from '@/theme'
 import type { BySide, TeamSlot } from '@/types'
 import { COLOR_LABELS } from '@/utils/labels'
 

@@ -1,8 +1,8 @@
 import type { JSX } from 'react'
+import { Scrubber } from '@/components/organisms/video/Scrubber'
+import { TimeLabel } from '@/components/organisms/video/TimeLabel'
 import { usePlaybackTime } from '@/hooks/playback/playbackClock'
 import type { Playback } from '@/hooks/playback/usePlayback'
-import { Scrubber } from '../video/Scrubber'
-import { TimeLabel } from '../video/TimeLabel'
 import { GoalMarks, type GoalMarksProps } from './GoalMarks'
 
 export interface TimelineProps extends GoalMarksProps {

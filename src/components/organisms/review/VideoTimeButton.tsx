@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { LinkButton } from '@/components/atoms/LinkButton'
-import { usePlaybackTime, type PlaybackClock } from '@/hooks/playback/playbackClock'
+import { type PlaybackClock, usePlaybackTime } from '@/hooks/playback/playbackClock'
 import { formatVideoTime } from '@/utils/formatTime'
 
 /** The editor shows tenths of a second, so a smaller difference could not be seen. */

@@ -1,4 +1,4 @@
-import { useState, type JSX } from 'react'
+import { type JSX, useState } from 'react'
 import { Button } from '@/components/atoms/Button'
 import { BottomBar } from '@/components/molecules/BottomBar'
 import { DateField } from '@/components/molecules/DateField'

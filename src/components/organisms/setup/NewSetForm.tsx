@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { useState, type JSX } from 'react'
+import { type JSX, useState } from 'react'
 import { Button } from '@/components/atoms/Button'
 import { BottomBar } from '@/components/molecules/BottomBar'
 import { DiscardDialog } from '@/components/molecules/DiscardDialog'

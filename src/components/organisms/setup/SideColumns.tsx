@@ -2,7 +2,7 @@ import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useLayout } from '@/hooks/useLayout'
 import { SPACING } from '@/theme'
-import { SIDES, type Side } from '@/types'
+import { type Side, SIDES } from '@/types'
 
 export interface SideColumnsProps {
     renderSide: (side: Side) => ReactNode

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp'
 import type { JSX, ReactNode } from 'react'
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import { useMeasuredSize } from '@/hooks/useMeasuredSize'
 import { createStyleHook, RADIUS, TOUCH_TARGET } from '@/theme'

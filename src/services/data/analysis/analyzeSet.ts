@@ -1,11 +1,11 @@
 import { v4 as createId } from 'uuid'
-import { getErrorCode } from '../../appError'
-import type { AppContext } from '../appContext'
-import { prepareStartReview } from '../review/prepareStartReview'
-import { requireSet, UNFINISHED_STATUSES } from '../sets/requireSet'
-import { trackBall } from './trackBall'
 import { analyzeTrack, Track } from '@/analysis'
+import { getErrorCode } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { prepareStartReview } from '@/services/data/review/prepareStartReview'
+import { requireSet, UNFINISHED_STATUSES } from '@/services/data/sets/requireSet'
 import { FAILURE_REASONS, type GameSet } from '@/types'
+import { trackBall } from './trackBall'
 
 /** `calibrating` means that the analysis was cancelled. */
 export type AnalysisOutcome = Pick<GameSet, 'status' | 'failureReason'>

@@ -1,7 +1,7 @@
-import { AppError } from '../../appError'
-import { TrackerError } from '../../device/ballTracker'
-import type { AppContext } from '../appContext'
-import { requireSetVideo } from '../recordings/loadSetVideo'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { requireSetVideo } from '@/services/data/recordings/loadSetVideo'
+import { TrackerError } from '@/services/device/ballTracker'
 import type { GameSet } from '@/types'
 
 /** Runs the tracker with the screen awake, and pauses it while the app is in the background. */

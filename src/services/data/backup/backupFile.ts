@@ -1,7 +1,7 @@
 import type { ZodType } from 'zod'
+import { AppError } from '@/services/appError'
+import { mapInBatches } from '@/services/data/mapInBatches'
 import type { SetRecord } from '@/types'
-import { AppError } from '../../appError'
-import { mapInBatches } from '../mapInBatches'
 import {
     BACKUP_FORMAT,
     BACKUP_VERSION,

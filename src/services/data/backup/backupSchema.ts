@@ -8,7 +8,7 @@ import {
     pointSchema,
     setSetupSchema,
     timestampSchema,
-} from '../../validation'
+} from '@/services/validation'
 import { possessionRowSchema } from './possessionRow'
 
 export const BACKUP_FORMAT = 'fivebar-backup'

@@ -1,4 +1,4 @@
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 import type { Competition, Player, SetRecord } from '@/types'
 
 /** All finished data. `records` holds done sets only. */

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema } from '../../validation'
+import { idSchema } from '@/services/validation'
 import { type Possession, RELEASE_TYPES, RODS, SIDES } from '@/types'
 
 const numberSchema = z.number()

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy'
-import type { AppContext } from '../appContext'
-import { mapInBatches } from '../mapInBatches'
-import { prepareSaveRecord } from '../sets/prepareSaveRecord'
+import type { AppContext } from '@/services/data/appContext'
+import { mapInBatches } from '@/services/data/mapInBatches'
+import { prepareSaveRecord } from '@/services/data/sets/prepareSaveRecord'
 import { countLibrary, type Library, type LibraryCounts } from './library'
 import { selectAdditions } from './selectAdditions'
 

@@ -1,4 +1,4 @@
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 import type { Library } from './library'
 
 /** Returns the part of `library` whose ids are not stored yet. */

@@ -1,8 +1,8 @@
+import type { AppContext } from '@/services/data/appContext'
+import { attemptOptionalStep } from '@/services/data/attemptOptionalStep'
+import { shareTextFiles } from '@/services/data/export/shareTextFiles'
+import { savePreferences } from '@/services/data/preferences/savePreferences'
 import type { ShareResult } from '@/services/device/sharing'
-import type { AppContext } from '../appContext'
-import { attemptOptionalStep } from '../attemptOptionalStep'
-import { shareTextFiles } from '../export/shareTextFiles'
-import { savePreferences } from '../preferences/savePreferences'
 import { assertBackupSize, serializeBackup } from './backupFile'
 import { loadLibrary } from './library'
 

@@ -1,7 +1,7 @@
-import { AppError } from '../../appError'
-import type { Library } from './library'
+import { AppError } from '@/services/appError'
 import { countScore } from '@/statistics'
 import type { CompetitionKind, SetRecord } from '@/types'
+import type { Library } from './library'
 
 function assertIntact(condition: boolean, problem: string): void {
     if (!condition) {

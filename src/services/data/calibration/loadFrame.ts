@@ -1,7 +1,7 @@
-import type { AppContext } from '../appContext'
-import { getFramePath } from '../recordings/filePaths'
-import { requireSetVideo } from '../recordings/loadSetVideo'
-import { requireSet } from '../sets/requireSet'
+import type { AppContext } from '@/services/data/appContext'
+import { getFramePath } from '@/services/data/recordings/filePaths'
+import { requireSetVideo } from '@/services/data/recordings/loadSetVideo'
+import { requireSet } from '@/services/data/sets/requireSet'
 
 export interface FrameRequest {
     setId: string

@@ -1,11 +1,11 @@
 import { alignGoals } from '@/analysis'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { attemptOptionalStep } from '@/services/data/attemptOptionalStep'
+import { requireSet, UNFINISHED_STATUSES } from '@/services/data/sets/requireSet'
+import { cornersSchema } from '@/services/validation'
 import { countScore } from '@/statistics'
 import type { BallHint, Corners, GameSet, Goal, TimeRange } from '@/types'
-import { AppError } from '../../appError'
-import { cornersSchema } from '../../validation'
-import type { AppContext } from '../appContext'
-import { attemptOptionalStep } from '../attemptOptionalStep'
-import { requireSet, UNFINISHED_STATUSES } from '../sets/requireSet'
 
 /** `startMs` and `endMs` trim the set within its recording. */
 export interface CalibrationUpdate extends TimeRange {

@@ -1,11 +1,11 @@
-import type { CornerSuggestion } from '../../device/ballTracker'
-import type { AppContext } from '../appContext'
-import { attemptOptionalStep } from '../attemptOptionalStep'
-import { requireSetVideo } from '../recordings/loadSetVideo'
-import { requireSet } from '../sets/requireSet'
-import type { FrameRequest } from './loadFrame'
 import { isSameView } from '@/analysis'
+import type { AppContext } from '@/services/data/appContext'
+import { attemptOptionalStep } from '@/services/data/attemptOptionalStep'
+import { requireSetVideo } from '@/services/data/recordings/loadSetVideo'
+import { requireSet } from '@/services/data/sets/requireSet'
+import type { CornerSuggestion } from '@/services/device/ballTracker'
 import type { Corners } from '@/types'
+import type { FrameRequest } from './loadFrame'
 
 export interface CalibrationSuggestion extends CornerSuggestion {
     /** The corners of the last calibration, if the camera's view has not changed since. */

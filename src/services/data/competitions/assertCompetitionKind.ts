@@ -1,6 +1,6 @@
-import { AppError } from '../../appError'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
 import type { CompetitionKind } from '@/types'
 
 /** Throws unless `competitionId` is null or identifies a competition of `expectedKind`. */

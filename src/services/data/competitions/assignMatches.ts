@@ -1,6 +1,6 @@
-import { competitionSchema } from '../../validation'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
+import { competitionSchema } from '@/services/validation'
 import { assertCompetitionKind } from './assertCompetitionKind'
 
 export interface MatchAssignment {

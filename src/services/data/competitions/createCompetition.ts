@@ -1,8 +1,8 @@
 import { v4 as createId } from 'uuid'
-import { competitionSchema } from '../../validation'
-import type { AppContext } from '../appContext'
-import { assertCompetitionKind } from './assertCompetitionKind'
+import type { AppContext } from '@/services/data/appContext'
+import { competitionSchema } from '@/services/validation'
 import type { Competition } from '@/types'
+import { assertCompetitionKind } from './assertCompetitionKind'
 
 export type NewCompetition = Pick<Competition, 'kind' | 'name' | 'format'> &
     Partial<Pick<Competition, 'parentId' | 'date'>>

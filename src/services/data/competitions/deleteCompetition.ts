@@ -1,4 +1,4 @@
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 
 /** The sets of a match, or the matches of a tournament, stay unassigned. */
 export function deleteCompetition(context: AppContext, competitionId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy'
-import type { SetSummary } from '../../local/repositories/setRepository'
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
+import type { SetSummary } from '@/services/local/repositories/setRepository'
 import { computeMatchResult, type MatchResult } from '@/statistics'
 import type { Competition } from '@/types'
 

@@ -1,4 +1,4 @@
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 import type { Competition } from '@/types'
 
 /** Returns matches and tournaments, newest first. */

@@ -1,14 +1,14 @@
-import type { SetSummary } from '../../local/repositories/setRepository'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
-import { listSets, type SetListItem } from '../sets/listSets'
-import { listCountedSets } from '../statistics/listCountedSets'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
+import { listSets, type SetListItem } from '@/services/data/sets/listSets'
+import { listCountedSets } from '@/services/data/statistics/listCountedSets'
+import type { SetSummary } from '@/services/local/repositories/setRepository'
 import {
     computeMatchResult,
-    poolCounts,
-    decodeTeamCounts,
     type Counts,
+    decodeTeamCounts,
     type MatchResult,
+    poolCounts,
     type TeamPair,
 } from '@/statistics'
 import type { Competition } from '@/types'

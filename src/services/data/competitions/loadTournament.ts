@@ -1,5 +1,5 @@
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
 import { createMatchEntries, type TournamentEntry } from './listCompetitionResults'
 
 export async function loadTournament(

@@ -1,9 +1,9 @@
 import defaults from 'lodash/defaults'
-import { competitionSchema } from '../../validation'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
-import { assertCompetitionKind } from './assertCompetitionKind'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
+import { competitionSchema } from '@/services/validation'
 import type { Competition } from '@/types'
+import { assertCompetitionKind } from './assertCompetitionKind'
 
 export type CompetitionUpdate = Pick<Competition, 'id'> & Partial<Omit<Competition, 'kind'>>
 

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs'
-import type { Library } from '../backup/library'
+import type { Library } from '@/services/data/backup/library'
 import { deriveSetStatistics, type SetStatistics } from '@/statistics'
 import type { GameSet, SetRecord } from '@/types'
 import { createPlayerNames, type PlayerNames } from '@/utils/playerNames'

@@ -1,5 +1,3 @@
-import type { ExportedSet } from './exportedSet'
-import type { CsvCell } from './formatCsv'
 import {
     type DerivedPossession,
     findIntervalIndex,
@@ -14,6 +12,8 @@ import {
     TABLE_WIDTH_MM,
 } from '@/types'
 import { ROD_LABELS } from '@/utils/labels'
+import type { ExportedSet } from './exportedSet'
+import type { CsvCell } from './formatCsv'
 
 export const POSSESSIONS_HEADER = [
     'Set ID',

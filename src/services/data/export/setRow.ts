@@ -1,8 +1,8 @@
-import type { ExportedSet } from './exportedSet'
-import type { CsvCell } from './formatCsv'
 import { getConversion, type RodStats } from '@/statistics'
 import { RODS, type Side, SIDES } from '@/types'
 import { COLOR_LABELS, FORMAT_LABELS } from '@/utils/labels'
+import type { ExportedSet } from './exportedSet'
+import type { CsvCell } from './formatCsv'
 
 const COMMON_HEADER = ['Set ID', 'Date', 'Tournament', 'Match', 'Format', 'Duration (s)']
 const TEAM_HEADER = ['players', 'color', 'goals']

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs'
-import { AppError } from '../../appError'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
 import type { ShareResult } from '@/services/device/sharing'
-import type { AppContext } from '../appContext'
 
 export interface TextExport {
     title: string

@@ -1,6 +1,6 @@
 import { v4 as createId } from 'uuid'
-import { playerNameSchema } from '../../validation'
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
+import { playerNameSchema } from '@/services/validation'
 import type { Player } from '@/types'
 
 export function createPlayer(context: AppContext, { name }: Pick<Player, 'name'>): Promise<Player> {

@@ -1,4 +1,4 @@
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 
 /** Lineups keep `playerId`, which then reads as an unknown player. */
 export function deletePlayer(context: AppContext, playerId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 import type { Player } from '@/types'
 
 /** Returns the roster in alphabetical order. */

@@ -1,6 +1,6 @@
-import { playerNameSchema } from '../../validation'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
+import { playerNameSchema } from '@/services/validation'
 import type { Player } from '@/types'
 
 export function renamePlayer(

@@ -1,5 +1,5 @@
-import type { SetSummary } from '../../local/repositories/setRepository'
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
+import type { SetSummary } from '@/services/local/repositories/setRepository'
 
 /** Returns the sets of any status that have the player in a lineup, newest first. */
 export async function listLineupSets(context: AppContext, playerId: string): Promise<SetSummary[]> {

@@ -1,5 +1,5 @@
-import type { AppContext } from '../appContext'
-import { listCountedSets } from '../statistics/listCountedSets'
+import type { AppContext } from '@/services/data/appContext'
+import { listCountedSets } from '@/services/data/statistics/listCountedSets'
 import { createPlayerSet, type PlayerSet } from '@/statistics/profile'
 
 /** Returns the done sets of a player, who may be deleted, oldest first. */

@@ -1,6 +1,6 @@
-import type { PlayerResults } from '../../local/repositories/resultRepository'
-import type { AppContext } from '../appContext'
-import { listPlayers } from '../players/listPlayers'
+import type { AppContext } from '@/services/data/appContext'
+import { listPlayers } from '@/services/data/players/listPlayers'
+import type { PlayerResults } from '@/services/local/repositories/resultRepository'
 import type { Player } from '@/types'
 
 export interface RosterEntry extends Player {

@@ -1,5 +1,5 @@
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
 import type { Player } from '@/types'
 
 export function loadPlayer({ repositories }: AppContext, playerId: string): Promise<Player> {

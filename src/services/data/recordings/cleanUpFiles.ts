@@ -1,6 +1,6 @@
-import type { AppContext } from '../appContext'
-import { attemptOptionalStep } from '../attemptOptionalStep'
-import { deleteCachedFiles } from '../storage/deleteCachedFiles'
+import type { AppContext } from '@/services/data/appContext'
+import { attemptOptionalStep } from '@/services/data/attemptOptionalStep'
+import { deleteCachedFiles } from '@/services/data/storage/deleteCachedFiles'
 import { FRAME_FILE_PREFIX, getVideoPath } from './filePaths'
 
 async function deleteQueuedVideo(context: AppContext, fileName: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 import { getVideoPath } from './filePaths'
 import { listOrphanedVideos } from './listOrphanedVideos'
 

@@ -1,5 +1,5 @@
 import { v4 as createId } from 'uuid'
-import type { FileStore } from '../../device/fileStore'
+import type { FileStore } from '@/services/device/fileStore'
 
 /** Marks the still frames in the cache directory. */
 export const FRAME_FILE_PREFIX = 'frame-'

@@ -1,5 +1,5 @@
-import type { FileEntry } from '../../device/fileStore'
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
+import type { FileEntry } from '@/services/device/fileStore'
 
 /** Returns the videos that belong to no set, newest first, as when the app was killed filming. */
 export async function listOrphanedVideos(context: AppContext): Promise<FileEntry[]> {

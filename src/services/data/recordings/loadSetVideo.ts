@@ -1,8 +1,8 @@
-import { AppError } from '../../appError'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
-import { getVideoPath } from './filePaths'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
 import type { GameSet, Recording, TimeRange } from '@/types'
+import { getVideoPath } from './filePaths'
 
 export interface SetVideo extends Recording {
     path: string

@@ -1,6 +1,6 @@
-import type { Write } from '../../local/database'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
+import type { Write } from '@/services/local/database'
 import type { GameSet } from '@/types'
 
 /**

@@ -1,5 +1,5 @@
-import { AppError } from '../../appError'
-import type { VideoInfo } from '../../device/ballTracker'
+import { AppError } from '@/services/appError'
+import type { VideoInfo } from '@/services/device/ballTracker'
 
 export const MIN_VIDEO_DURATION_MS = 20_000
 export const MAX_VIDEO_DURATION_MS = 2 * 60 * 60_000

@@ -1,7 +1,7 @@
-import type { AppContext } from '../appContext'
-import { requireSet } from '../sets/requireSet'
-import type { ReviewState } from './saveGoal'
+import type { AppContext } from '@/services/data/appContext'
+import { requireSet } from '@/services/data/sets/requireSet'
 import { countScore } from '@/statistics'
+import type { ReviewState } from './saveGoal'
 
 export interface GoalReference {
     setId: string

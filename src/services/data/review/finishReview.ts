@@ -1,9 +1,9 @@
-import { AppError } from '../../appError'
-import type { AppContext } from '../appContext'
-import { cleanUpFiles } from '../recordings/cleanUpFiles'
-import { prepareReleaseRecording } from '../recordings/prepareReleaseRecording'
-import { requireSet } from '../sets/requireSet'
-import { prepareCacheStatistics } from '../statistics/prepareCacheStatistics'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { cleanUpFiles } from '@/services/data/recordings/cleanUpFiles'
+import { prepareReleaseRecording } from '@/services/data/recordings/prepareReleaseRecording'
+import { requireSet } from '@/services/data/sets/requireSet'
+import { prepareCacheStatistics } from '@/services/data/statistics/prepareCacheStatistics'
 import type { GameSet } from '@/types'
 
 /**

@@ -1,7 +1,7 @@
-import type { Write } from '../../local/database'
-import { carryOverDecisions } from '../analysis/carryOverDecisions'
-import type { AppContext } from '../appContext'
 import { ANALYSIS_VERSION, type TrackAnalysis } from '@/analysis'
+import { carryOverDecisions } from '@/services/data/analysis/carryOverDecisions'
+import type { AppContext } from '@/services/data/appContext'
+import type { Write } from '@/services/local/database'
 import { countScore } from '@/statistics'
 import type { GameSet } from '@/types'
 

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy'
-import { goalSchema } from '../../validation'
-import type { AppContext } from '../appContext'
-import { requireSet } from '../sets/requireSet'
+import type { AppContext } from '@/services/data/appContext'
+import { requireSet } from '@/services/data/sets/requireSet'
+import { goalSchema } from '@/services/validation'
 import { countScore } from '@/statistics'
 import type { BySide, Goal } from '@/types'
 

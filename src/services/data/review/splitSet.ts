@@ -1,12 +1,11 @@
 import { v4 as createId } from 'uuid'
-import { AppError } from '../../appError'
-import type { Write } from '../../local/database'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
-import { loadTrack } from '../sets/loadTrack'
-import { requireSet } from '../sets/requireSet'
-import { type SplitPoint, splitRecord } from './splitRecord'
 import { computeCoverage, type Track } from '@/analysis'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
+import { loadTrack } from '@/services/data/sets/loadTrack'
+import { requireSet } from '@/services/data/sets/requireSet'
+import type { Write } from '@/services/local/database'
 import {
     type Competition,
     type GameSet,
@@ -16,6 +15,7 @@ import {
 } from '@/types'
 import { createPlayerNames } from '@/utils/playerNames'
 import { swapPlayers } from '@/utils/setupEditing'
+import { type SplitPoint, splitRecord } from './splitRecord'
 
 /** Refuses an accidental split at either end, which would make an empty set. */
 export const MIN_SPLIT_PART_MS = 1000

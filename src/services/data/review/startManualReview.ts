@@ -1,5 +1,5 @@
-import type { AppContext } from '../appContext'
-import { requireSet, UNFINISHED_STATUSES } from '../sets/requireSet'
+import type { AppContext } from '@/services/data/appContext'
+import { requireSet, UNFINISHED_STATUSES } from '@/services/data/sets/requireSet'
 import { prepareStartReview } from './prepareStartReview'
 
 /** Opens a review without tracking. The set then counts for results, not for rod statistics. */

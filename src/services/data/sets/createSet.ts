@@ -1,11 +1,11 @@
 import { v4 as createId } from 'uuid'
-import type { VideoInfo } from '../../device/ballTracker'
-import { setSetupSchema } from '../../validation'
-import type { AppContext } from '../appContext'
-import { attemptOptionalStep } from '../attemptOptionalStep'
-import { getVideoPath } from '../recordings/filePaths'
-import { validateVideo } from '../recordings/validateVideo'
-import { requireRecord } from '../requireRecord'
+import type { AppContext } from '@/services/data/appContext'
+import { attemptOptionalStep } from '@/services/data/attemptOptionalStep'
+import { getVideoPath } from '@/services/data/recordings/filePaths'
+import { validateVideo } from '@/services/data/recordings/validateVideo'
+import { requireRecord } from '@/services/data/requireRecord'
+import type { VideoInfo } from '@/services/device/ballTracker'
+import { setSetupSchema } from '@/services/validation'
 import type { GameSet, SetSetup } from '@/types'
 
 export interface NewSet {

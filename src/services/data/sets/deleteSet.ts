@@ -1,6 +1,6 @@
-import type { AppContext } from '../appContext'
-import { cleanUpFiles } from '../recordings/cleanUpFiles'
-import { prepareReleaseRecording } from '../recordings/prepareReleaseRecording'
+import type { AppContext } from '@/services/data/appContext'
+import { cleanUpFiles } from '@/services/data/recordings/cleanUpFiles'
+import { prepareReleaseRecording } from '@/services/data/recordings/prepareReleaseRecording'
 
 /** Also deletes the video, unless another set needs it. Succeeds if the set is already gone. */
 export function deleteSet(context: AppContext, setId: string): Promise<void> {

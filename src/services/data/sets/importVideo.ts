@@ -1,10 +1,10 @@
-import { AppError } from '../../appError'
-import type { AppContext } from '../appContext'
-import { attemptOptionalStep } from '../attemptOptionalStep'
-import { deleteOrphanedVideo } from '../recordings/deleteOrphanedVideo'
-import { createVideoFileName, getVideoPath } from '../recordings/filePaths'
-import { createSet } from './createSet'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { attemptOptionalStep } from '@/services/data/attemptOptionalStep'
+import { deleteOrphanedVideo } from '@/services/data/recordings/deleteOrphanedVideo'
+import { createVideoFileName, getVideoPath } from '@/services/data/recordings/filePaths'
 import type { GameSet, SetSetup } from '@/types'
+import { createSet } from './createSet'
 
 async function importFile(context: AppContext, setup: SetSetup, path: string): Promise<GameSet> {
     const { files } = context.services

@@ -1,6 +1,6 @@
-import type { SetFilter } from '../../local/repositories/setFilter'
-import type { SetSummary } from '../../local/repositories/setRepository'
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
+import type { SetFilter } from '@/services/local/repositories/setFilter'
+import type { SetSummary } from '@/services/local/repositories/setRepository'
 
 export interface MatchPosition {
     matchName: string | null

@@ -1,9 +1,9 @@
-import type { AppContext } from '../appContext'
-import { loadSetVideo, type SetVideo } from '../recordings/loadSetVideo'
-import { requireRecord } from '../requireRecord'
+import type { AppContext } from '@/services/data/appContext'
+import { loadSetVideo, type SetVideo } from '@/services/data/recordings/loadSetVideo'
+import { requireRecord } from '@/services/data/requireRecord'
+import type { SetRecord } from '@/types'
 import type { MatchPosition } from './listSets'
 import { requireSet } from './requireSet'
-import type { SetRecord } from '@/types'
 
 export interface SetDetail extends SetRecord, MatchPosition {
     /** Null once the set is done. */

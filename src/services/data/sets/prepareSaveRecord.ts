@@ -1,6 +1,6 @@
-import type { Write } from '../../local/database'
-import type { AppContext } from '../appContext'
-import { prepareCacheStatistics } from '../statistics/prepareCacheStatistics'
+import type { AppContext } from '@/services/data/appContext'
+import { prepareCacheStatistics } from '@/services/data/statistics/prepareCacheStatistics'
+import type { Write } from '@/services/local/database'
 import { countScore } from '@/statistics'
 import type { SetRecord } from '@/types'
 

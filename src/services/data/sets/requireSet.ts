@@ -1,6 +1,6 @@
-import { AppError } from '../../appError'
-import type { AppContext } from '../appContext'
-import { requireRecord } from '../requireRecord'
+import { AppError } from '@/services/appError'
+import type { AppContext } from '@/services/data/appContext'
+import { requireRecord } from '@/services/data/requireRecord'
 import { type GameSet, SET_STATUSES, type SetStatus } from '@/types'
 
 export const UNFINISHED_STATUSES = SET_STATUSES.filter(status => status !== 'done')

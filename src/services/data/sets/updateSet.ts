@@ -1,10 +1,10 @@
 import defaults from 'lodash/defaults'
-import { setSetupSchema, timestampSchema } from '../../validation'
-import type { AppContext } from '../appContext'
-import { assertCompetitionKind } from '../competitions/assertCompetitionKind'
-import { prepareCacheStatistics } from '../statistics/prepareCacheStatistics'
-import { requireSet } from './requireSet'
+import type { AppContext } from '@/services/data/appContext'
+import { assertCompetitionKind } from '@/services/data/competitions/assertCompetitionKind'
+import { prepareCacheStatistics } from '@/services/data/statistics/prepareCacheStatistics'
+import { setSetupSchema, timestampSchema } from '@/services/validation'
 import type { GameSet, SetSetup } from '@/types'
+import { requireSet } from './requireSet'
 
 export interface SetUpdate extends Partial<SetSetup & Pick<GameSet, 'recordedAt'>> {
     setId: string

@@ -1,10 +1,10 @@
-import { deriveSetStatistics, encodeInterval, type CachedInterval } from '@/statistics'
-import type { Write } from '../../local/database'
-import type { SetFilter } from '../../local/repositories/setFilter'
-import type { SetSummary } from '../../local/repositories/setRepository'
-import type { AppContext } from '../appContext'
-import { attemptOptionalStep } from '../attemptOptionalStep'
-import { requireSet } from '../sets/requireSet'
+import type { AppContext } from '@/services/data/appContext'
+import { attemptOptionalStep } from '@/services/data/attemptOptionalStep'
+import { requireSet } from '@/services/data/sets/requireSet'
+import type { Write } from '@/services/local/database'
+import type { SetFilter } from '@/services/local/repositories/setFilter'
+import type { SetSummary } from '@/services/local/repositories/setRepository'
+import { type CachedInterval, deriveSetStatistics, encodeInterval } from '@/statistics'
 
 export interface CountedSet extends SetSummary {
     intervals: CachedInterval[]

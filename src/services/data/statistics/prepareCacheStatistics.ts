@@ -1,5 +1,5 @@
-import type { Write } from '../../local/database'
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
+import type { Write } from '@/services/local/database'
 import { deriveSetStatistics } from '@/statistics'
 import type { SetRecord } from '@/types'
 

@@ -1,7 +1,7 @@
 import union from 'lodash/union'
-import type { AppContext } from '../appContext'
-import { attemptOptionalStep } from '../attemptOptionalStep'
-import { cleanUpFiles } from '../recordings/cleanUpFiles'
+import type { AppContext } from '@/services/data/appContext'
+import { attemptOptionalStep } from '@/services/data/attemptOptionalStep'
+import { cleanUpFiles } from '@/services/data/recordings/cleanUpFiles'
 import { deleteCachedFiles } from './deleteCachedFiles'
 
 /** Deletes every record, video, exported file and preference. */

@@ -1,4 +1,4 @@
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 
 /** Deletes the still frames and shared files whose names start with `prefix`. */
 export async function deleteCachedFiles(context: AppContext, prefix = ''): Promise<void> {

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy'
-import type { AppContext } from '../appContext'
+import type { AppContext } from '@/services/data/appContext'
 
 export interface StorageSummary {
     /** Videos that wait for review, orphaned ones included. */

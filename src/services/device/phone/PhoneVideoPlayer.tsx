@@ -1,7 +1,7 @@
 import { type ReactElement, useImperativeHandle, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import Video, { type VideoRef } from 'react-native-video'
-import type { VideoPlayerProps } from '../videoPlayer'
+import type { VideoPlayerProps } from '@/services/device/videoPlayer'
 
 const PROGRESS_INTERVAL_MS = 50
 

@@ -10,7 +10,7 @@ import {
     useVideoOutput,
     VisionCamera,
 } from 'react-native-vision-camera'
-import { RECORDING_BITS_PER_SECOND, type ViewfinderProps } from '../camera'
+import { RECORDING_BITS_PER_SECOND, type ViewfinderProps } from '@/services/device/camera'
 import { createVideoRecorder } from './videoRecorder'
 
 /** In order of priority. Stabilization would crop the frame and move it against the table. */

@@ -1,6 +1,6 @@
 import { NativeBallTracker } from 'fivebar-ball-tracker'
+import { type BallTracker, TRACKER_ERROR_CODES, TrackerError } from '@/services/device/ballTracker'
 import type { Corners } from '@/types'
-import { type BallTracker, TRACKER_ERROR_CODES, TrackerError } from '../ballTracker'
 
 /** The native module rejects with the message "<error code>: <detail>". */
 function throwTrackerError({ message }: Error): never {

@@ -1,5 +1,5 @@
 import { type PermissionStatus, VisionCamera } from 'react-native-vision-camera'
-import type { CameraPermission, CameraService } from '../camera'
+import type { CameraPermission, CameraService } from '@/services/device/camera'
 import { PhoneViewfinder } from './PhoneViewfinder'
 
 const PERMISSION_BY_STATUS: Record<PermissionStatus, CameraPermission> = {

@@ -1,5 +1,5 @@
 import { type DB, open, type Scalar } from '@op-engineering/op-sqlite'
-import type { DatabaseConnection, SqlValue } from '../databaseConnection'
+import type { DatabaseConnection, SqlValue } from '@/services/device/databaseConnection'
 import { DATABASE_DIRECTORY } from './directories'
 
 function openDatabase(): DB {

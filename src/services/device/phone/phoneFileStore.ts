@@ -1,5 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs'
-import type { FileEntry, FileStore } from '../fileStore'
+import type { FileEntry, FileStore } from '@/services/device/fileStore'
 import { CACHE_DIRECTORY, DATABASE_DIRECTORY, VIDEO_DIRECTORY } from './directories'
 import { convertPathToUri } from './fileUri'
 import { readText, writeText } from './textFiles'

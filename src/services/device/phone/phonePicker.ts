@@ -2,7 +2,12 @@ import * as fs from '@dr.pogodin/react-native-fs'
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker'
 import { launchImageLibrary } from 'react-native-image-picker'
 import { validate as isUuid } from 'uuid'
-import type { DocumentPickResult, PickedFile, Picker, VideoPickResult } from '../picker'
+import type {
+    DocumentPickResult,
+    PickedFile,
+    Picker,
+    VideoPickResult,
+} from '@/services/device/picker'
 import { convertUriToPath } from './fileUri'
 
 /**

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
-import type { Services } from '../../services'
+import type { Services } from '@/services/services'
 import { phoneBallTracker } from './phoneBallTracker'
 import { phoneCamera } from './phoneCamera'
 import { createPhoneDatabase } from './phoneDatabase'

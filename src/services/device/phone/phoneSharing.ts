@@ -1,7 +1,7 @@
 import { Platform } from 'react-native'
 import Share from 'react-native-share'
 import { captureRef } from 'react-native-view-shot'
-import type { Sharing } from '../sharing'
+import type { Sharing } from '@/services/device/sharing'
 import { convertPathToUri, convertUriToPath } from './fileUri'
 import { phoneFileStore } from './phoneFileStore'
 

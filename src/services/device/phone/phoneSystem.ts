@@ -1,6 +1,6 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake'
 import { AppState, Linking } from 'react-native'
-import type { System } from '../system'
+import type { System } from '@/services/device/system'
 
 export const phoneSystem: System = {
     setKeepAwake: isAwake => (isAwake ? activateKeepAwake() : deactivateKeepAwake()),

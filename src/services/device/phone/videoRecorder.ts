@@ -1,5 +1,5 @@
 import type { CameraVideoOutput, Recorder } from 'react-native-vision-camera'
-import type { CameraRecorder, RecordingResult } from '../camera'
+import type { CameraRecorder, RecordingResult } from '@/services/device/camera'
 
 export type VideoRecorder = Pick<CameraRecorder, 'recordVideo' | 'stopRecording'>
 

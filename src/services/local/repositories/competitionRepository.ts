@@ -1,7 +1,13 @@
 import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm'
-import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
-import { readRows } from '../readRows'
-import { competitions } from '../schema'
+import {
+    createDelete,
+    createUpsert,
+    type Database,
+    prepareWrite,
+    type Write,
+} from '@/services/local/database'
+import { readRows } from '@/services/local/readRows'
+import { competitions } from '@/services/local/schema'
 import type { Competition } from '@/types'
 
 export interface CompetitionRepository {

@@ -1,8 +1,14 @@
 import { and, count, eq, getTableColumns, inArray } from 'drizzle-orm'
 import omit from 'lodash/omit'
-import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
-import { readRows } from '../readRows'
-import { goals, possessionLists, sets } from '../schema'
+import {
+    createDelete,
+    createUpsert,
+    type Database,
+    prepareWrite,
+    type Write,
+} from '@/services/local/database'
+import { readRows } from '@/services/local/readRows'
+import { goals, possessionLists, sets } from '@/services/local/schema'
 import type { Goal, Possession, SetRecord } from '@/types'
 
 export type SetEvents = Pick<SetRecord, 'possessions' | 'goals'>

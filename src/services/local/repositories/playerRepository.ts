@@ -1,6 +1,12 @@
 import { eq } from 'drizzle-orm'
-import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
-import { players } from '../schema'
+import {
+    createDelete,
+    createUpsert,
+    type Database,
+    prepareWrite,
+    type Write,
+} from '@/services/local/database'
+import { players } from '@/services/local/schema'
 import type { Player } from '@/types'
 
 export interface PlayerRepository {

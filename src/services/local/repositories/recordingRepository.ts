@@ -1,6 +1,12 @@
 import { eq } from 'drizzle-orm'
-import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
-import { pendingFileDeletions, recordings } from '../schema'
+import {
+    createDelete,
+    createUpsert,
+    type Database,
+    prepareWrite,
+    type Write,
+} from '@/services/local/database'
+import { pendingFileDeletions, recordings } from '@/services/local/schema'
 import type { Recording } from '@/types'
 
 export interface RecordingRepository {

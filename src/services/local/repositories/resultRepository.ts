@@ -1,7 +1,7 @@
 import { count, eq, sql } from 'drizzle-orm'
 import { union } from 'drizzle-orm/sqlite-core'
-import type { Database } from '../database'
-import { lineupSegments, sets } from '../schema'
+import type { Database } from '@/services/local/database'
+import { lineupSegments, sets } from '@/services/local/schema'
 import type { Results } from '@/statistics/profile'
 
 export interface PlayerResults extends Results {

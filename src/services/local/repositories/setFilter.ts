@@ -1,5 +1,5 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm'
-import { competitions, lineupSegments, sets } from '../schema'
+import { competitions, lineupSegments, sets } from '@/services/local/schema'
 import type { SetStatus } from '@/types'
 
 /** A set passes when it meets every given condition. */

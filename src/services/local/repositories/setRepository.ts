@@ -1,10 +1,16 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm'
 import pick from 'lodash/pick'
-import { createDelete, createUpsert, type Database, prepareWrite, type Write } from '../database'
-import { readRows } from '../readRows'
-import { lineupSegments, sets, teamSlots } from '../schema'
-import { buildSetCondition, type SetFilter } from './setFilter'
+import {
+    createDelete,
+    createUpsert,
+    type Database,
+    prepareWrite,
+    type Write,
+} from '@/services/local/database'
+import { readRows } from '@/services/local/readRows'
+import { lineupSegments, sets, teamSlots } from '@/services/local/schema'
 import { type BySide, type GameSet, SIDES, type TeamSlot } from '@/types'
+import { buildSetCondition, type SetFilter } from './setFilter'
 
 const SUMMARY_KEYS = [
     'id',

@@ -1,13 +1,13 @@
 import { and, eq } from 'drizzle-orm'
-import { createUpsert, type Database, type Write } from '../database'
-import { sets, setStatistics } from '../schema'
-import { buildSetCondition, type SetFilter } from './setFilter'
+import { createUpsert, type Database, type Write } from '@/services/local/database'
+import { sets, setStatistics } from '@/services/local/schema'
 import {
     type CachedInterval,
     encodeInterval,
     type SetStatistics,
     STATISTICS_VERSION,
 } from '@/statistics'
+import { buildSetCondition, type SetFilter } from './setFilter'
 
 export interface StatisticsRepository {
     /** By set id. An entry that another `STATISTICS_VERSION` wrote is left out. */

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm'
-import { createDelete, createUpsert, type Database, type Write } from '../database'
-import { tracks } from '../schema'
+import { createDelete, createUpsert, type Database, type Write } from '@/services/local/database'
+import { tracks } from '@/services/local/schema'
 
 /** Holds a set's track in the format that `BallTracker.start` returns. */
 export interface TrackRepository {

@@ -2,32 +2,35 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import {
-    ROD_RATE_NAMES,
-    ROD_RATES,
-    type PlayerTotals,
-    type ProfileFilter,
-    type RodRateName,
-} from '@/statistics/profile'
-import { useTheme } from '@/theme'
-import { ReportCard } from '../../report/cards/ReportCard'
-import { CONVERSION } from '../../report/figures/attackFigures'
-import { CLEARANCES_KEPT, SHOTS_STOPPED } from '../../report/figures/defenseFigures'
+    describeFilter,
+    formatMarkedPercent,
+    hasSmallSampleMark,
+    SMALL_SAMPLE_NOTE,
+} from '@/components/organisms/players/profileText'
+import { ReportCard } from '@/components/organisms/report/cards/ReportCard'
+import { CONVERSION } from '@/components/organisms/report/figures/attackFigures'
+import {
+    CLEARANCES_KEPT,
+    SHOTS_STOPPED,
+} from '@/components/organisms/report/figures/defenseFigures'
 import {
     createCountValue,
     createRateValue,
     type FigureLabel,
     type FigureValue,
-} from '../../report/figures/figure'
-import { FigureRow } from '../../report/figures/FigureRow'
-import { PASS_SUCCESS } from '../../report/figures/midfieldFigures'
-import { getSubjectColor, hasRodStatistics } from '../../report/reportSubject'
-import type { ReportTeams } from '../../report/Scoreboard'
+} from '@/components/organisms/report/figures/figure'
+import { FigureRow } from '@/components/organisms/report/figures/FigureRow'
+import { PASS_SUCCESS } from '@/components/organisms/report/figures/midfieldFigures'
+import { getSubjectColor, hasRodStatistics } from '@/components/organisms/report/reportSubject'
+import type { ReportTeams } from '@/components/organisms/report/Scoreboard'
 import {
-    describeFilter,
-    formatMarkedPercent,
-    hasSmallSampleMark,
-    SMALL_SAMPLE_NOTE,
-} from '../profileText'
+    type PlayerTotals,
+    type ProfileFilter,
+    ROD_RATE_NAMES,
+    ROD_RATES,
+    type RodRateName,
+} from '@/statistics/profile'
+import { useTheme } from '@/theme'
 
 const RATE_FIGURES: Record<RodRateName, FigureLabel> = {
     conversion: CONVERSION,

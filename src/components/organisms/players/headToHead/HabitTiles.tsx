@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Row } from '@/components/atoms/Row'
 import { Bar } from '@/components/charts/Bar'
+import { formatMarkedPercent } from '@/components/organisms/players/profileText'
 import type { Habit } from '@/statistics'
 import {
-    COMPACT_MAX_FONT_SCALE,
     applyOpacity,
+    COMPACT_MAX_FONT_SCALE,
     createStyleHook,
     RADIUS,
     SPACING,
     useTheme,
 } from '@/theme'
 import { formatCount, formatInteger } from '@/utils/formatNumber'
-import { formatMarkedPercent } from '../profileText'
 import type { HabitText } from './scoutingText'
 
 export interface HabitTilesProps<Option extends string> {

@@ -1,18 +1,18 @@
-import { useMemo, type JSX } from 'react'
+import { type JSX, useMemo } from 'react'
 import { EmptyState } from '@/components/molecules/EmptyState'
+import { createPlayerTabs } from '@/components/organisms/players/createPlayerTabs'
+import type { ReportTeam, ReportTeams } from '@/components/organisms/report/Scoreboard'
+import { TeamReport } from '@/components/organisms/report/TeamReport'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import {
     buildMatchup,
     filterSets,
-    poolPlayerCounts,
     type Matchup,
     type PlayerSet,
+    poolPlayerCounts,
     type ProfileFilter,
 } from '@/statistics/profile'
 import type { TeamColor } from '@/types'
-import type { ReportTeam, ReportTeams } from '../../report/Scoreboard'
-import { TeamReport } from '../../report/TeamReport'
-import { createPlayerTabs } from '../createPlayerTabs'
 import { HeadToHeadOverview } from './HeadToHeadOverview'
 
 export interface HeadToHeadProps {

@@ -4,10 +4,15 @@ import { AppText } from '@/components/atoms/AppText'
 import { Badge } from '@/components/atoms/Badge'
 import { Row } from '@/components/atoms/Row'
 import { Bar } from '@/components/charts/Bar'
+import {
+    CHANGE_TONES,
+    describeRate,
+    formatPoints,
+    STATISTIC_LABELS,
+} from '@/components/organisms/players/profileText'
 import { getRatio } from '@/statistics'
 import type { LevelComparison } from '@/statistics/profile'
 import { createStyleHook, SPACING } from '@/theme'
-import { CHANGE_TONES, describeRate, formatPoints, STATISTIC_LABELS } from '../profileText'
 
 const MARKER_WIDTH = 3
 

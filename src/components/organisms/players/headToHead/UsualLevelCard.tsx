@@ -1,9 +1,9 @@
 import type { JSX } from 'react'
 import { AppText } from '@/components/atoms/AppText'
+import { ReportCard } from '@/components/organisms/report/cards/ReportCard'
+import { getSubjectColor, type ReportSubject } from '@/components/organisms/report/reportSubject'
 import type { LevelComparison } from '@/statistics/profile'
 import { useTheme } from '@/theme'
-import { ReportCard } from '../../report/cards/ReportCard'
-import { getSubjectColor, type ReportSubject } from '../../report/reportSubject'
 import { LevelRow } from './LevelRow'
 
 export interface UsualLevelCardProps {

@@ -1,16 +1,20 @@
+import { formatSeconds, type Statement } from '@/components/organisms/report/reportText'
 import {
+    describeMiddleHalf,
+    formatSampleCount,
+    TEMPO_SCOPE_TEXTS,
+} from '@/components/organisms/report/tempoText'
+import {
+    type GoalPart,
+    type Habit,
     isSmallSample,
     MIN_FINDING_SAMPLE_COUNT,
     MIN_TEMPO_SAMPLE_COUNT,
-    type GoalPart,
-    type Habit,
     type PassRoute,
     type TempoScope,
     type TempoSummary,
 } from '@/statistics'
 import { formatCount } from '@/utils/formatNumber'
-import { formatSeconds, type Statement } from '../../report/reportText'
-import { describeMiddleHalf, formatSampleCount, TEMPO_SCOPE_TEXTS } from '../../report/tempoText'
 
 export interface ScoutingStatement extends Statement {
     /** The sample shows a habit, and `message` says how to use it. */

@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Icon } from '@/components/atoms/Icon'
 import { Touchable } from '@/components/atoms/Touchable'
-import { useLayout } from '@/hooks/useLayout'
-import { isSmallSample } from '@/statistics'
-import type { OpponentRow } from '@/statistics/profile'
-import { SPACING, type Palette } from '@/theme'
-import { formatCount, formatPercent, formatScore } from '@/utils/formatNumber'
-import { formatRate } from '../../report/reportText'
 import {
     describeResults,
     formatDifference,
     formatMarkedPercent,
     hasSmallSampleMark,
-} from '../profileText'
+} from '@/components/organisms/players/profileText'
+import { formatRate } from '@/components/organisms/report/reportText'
+import { useLayout } from '@/hooks/useLayout'
+import { isSmallSample } from '@/statistics'
+import type { OpponentRow } from '@/statistics/profile'
+import { type Palette, SPACING } from '@/theme'
+import { formatCount, formatPercent, formatScore } from '@/utils/formatNumber'
 import { CHEVRON_SIZE, FIGURE_COLUMN_WIDTHS } from './opponentColumns'
 import { TableFigure } from './TableFigure'
 

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMemo, useState, type JSX } from 'react'
+import { type JSX, useMemo, useState } from 'react'
 import { Button } from '@/components/atoms/Button'
 import { GoalIllustration } from '@/components/drawings/GoalIllustration'
 import { EmptyState } from '@/components/molecules/EmptyState'
+import { PaneHeader } from '@/components/organisms/players/PaneHeader'
+import { describeFilter } from '@/components/organisms/players/profileText'
 import {
     buildProfile,
     EMPTY_PROFILE_FILTER,
@@ -10,8 +12,6 @@ import {
     type PlayerSet,
 } from '@/statistics/profile'
 import type { Player } from '@/types'
-import { PaneHeader } from '../PaneHeader'
-import { describeFilter } from '../profileText'
 import { ProfileFilterBar } from './ProfileFilterBar'
 import { ProfileHeader } from './ProfileHeader'
 import { ProfileTabs } from './ProfileTabs'

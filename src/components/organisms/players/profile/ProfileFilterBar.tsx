@@ -2,10 +2,10 @@ import type { JSX } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Row } from '@/components/atoms/Row'
 import { ChipGroup, type ChipOption } from '@/components/molecules/ChipGroup'
+import { describePeriod, FORMAT_FILTER_LABELS } from '@/components/organisms/players/profileText'
 import { useLayout } from '@/hooks/useLayout'
 import type { ProfileFilter } from '@/statistics/profile'
 import { SET_FORMATS } from '@/types'
-import { describePeriod, FORMAT_FILTER_LABELS } from '../profileText'
 import { PickerChip } from './PickerChip'
 
 /** From this width, one chip for each format fits beside the period. */

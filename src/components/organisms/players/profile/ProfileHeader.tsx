@@ -5,12 +5,12 @@ import { AppText } from '@/components/atoms/AppText'
 import { Avatar } from '@/components/atoms/Avatar'
 import { Row } from '@/components/atoms/Row'
 import { ScreenHeader } from '@/components/molecules/ScreenHeader'
+import { describeTotals } from '@/components/organisms/players/profileText'
+import { PlayerMenu } from '@/components/organisms/players/roster/PlayerMenu'
 import { useLayout } from '@/hooks/useLayout'
 import type { PlayerTotals } from '@/statistics/profile'
 import { SPACING } from '@/theme'
 import type { Player } from '@/types'
-import { describeTotals } from '../profileText'
-import { PlayerMenu } from '../roster/PlayerMenu'
 
 /** A longer name does not fit on one line in the large type. */
 const MAX_LARGE_NAME_LENGTH = 18

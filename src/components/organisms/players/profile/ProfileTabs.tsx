@@ -1,9 +1,9 @@
-import { useMemo, type JSX } from 'react'
+import { type JSX, useMemo } from 'react'
+import { createPlayerTabs } from '@/components/organisms/players/createPlayerTabs'
+import type { ReportSubject } from '@/components/organisms/report/reportSubject'
+import { SectionTabs } from '@/components/organisms/report/SectionTabs'
 import type { Profile, ProfileFilter } from '@/statistics/profile'
 import type { Player } from '@/types'
-import type { ReportSubject } from '../../report/reportSubject'
-import { SectionTabs } from '../../report/SectionTabs'
-import { createPlayerTabs } from '../createPlayerTabs'
 import { ProfileOverview } from './ProfileOverview'
 
 export interface ProfileTabsProps {

@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Icon } from '@/components/atoms/Icon'
 import { Touchable } from '@/components/atoms/Touchable'
+import { describeRate, STATISTIC_LABELS } from '@/components/organisms/players/profileText'
 import { useToggle } from '@/hooks/useToggle'
 import {
     getStatisticRate,
-    TREND_STATISTICS,
     type PlayerSet,
+    TREND_STATISTICS,
     type TrendStatistic,
 } from '@/statistics/profile'
 import { TOUCH_TARGET } from '@/theme'
-import { describeRate, STATISTIC_LABELS } from '../profileText'
 import { OptionSheet } from './OptionSheet'
 
 export interface StatisticButtonProps {

@@ -1,22 +1,26 @@
-import { useMemo, useState, type JSX } from 'react'
+import { type JSX, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Badge } from '@/components/atoms/Badge'
 import { Card } from '@/components/atoms/Card'
 import { Row } from '@/components/atoms/Row'
 import { TrendChart } from '@/components/charts/TrendChart'
+import {
+    CHANGE_TONES,
+    hasSmallSampleMark,
+    STATISTIC_LABELS,
+} from '@/components/organisms/players/profileText'
+import { formatRate } from '@/components/organisms/report/reportText'
 import type { Counts } from '@/statistics'
 import {
     buildTrend,
+    type Profile,
     ROD_RATE_NAMES,
     ROD_RATES,
-    type Profile,
     type TrendStatistic,
 } from '@/statistics/profile'
 import { SPACING } from '@/theme'
 import { formatPercent } from '@/utils/formatNumber'
-import { formatRate } from '../../report/reportText'
-import { CHANGE_TONES, hasSmallSampleMark, STATISTIC_LABELS } from '../profileText'
 import { StatisticButton } from './StatisticButton'
 import {
     describeChange,

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs'
+import { formatPoints } from '@/components/organisms/players/profileText'
+import { createRateValue, describeValue } from '@/components/organisms/report/figures/figure'
 import type { Trend, TrendPoint, TrendUnit } from '@/statistics/profile'
 import { formatDate, formatShortDate } from '@/utils/formatTime'
-import { createRateValue, describeValue } from '../../report/figures/figure'
-import { formatPoints } from '../profileText'
 
 const AXIS_DATE_FORMATS: Record<TrendUnit, string> = {
     day: 'D MMM',

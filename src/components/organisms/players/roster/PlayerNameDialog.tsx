@@ -6,7 +6,6 @@ import { ConfirmDialog } from '@/components/molecules/ConfirmDialog'
 import { DiscardDialog } from '@/components/molecules/DiscardDialog'
 import { useAction } from '@/hooks/useAction'
 import { useCloseGuard } from '@/hooks/useCloseGuard'
-import { hasDuplicateName } from '@/utils/nameSearch'
 import { playerSchema } from '@/services/validation'
 import {
     getErrorMessage,
@@ -14,6 +13,7 @@ import {
     useListPlayersQuery,
     useRenamePlayerMutation,
 } from '@/store'
+import { hasDuplicateName } from '@/utils/nameSearch'
 
 const formSchema = playerSchema.pick({ name: true })
 const DUPLICATE_WARNING = 'Another player has this name. An initial would tell them apart.'

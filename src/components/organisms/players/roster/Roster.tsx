@@ -1,11 +1,11 @@
-import { useMemo, useState, type JSX, type ReactNode } from 'react'
+import { type JSX, type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CardList } from '@/components/molecules/CardList'
 import { SearchField } from '@/components/molecules/SearchField'
+import { PaneHeader } from '@/components/organisms/players/PaneHeader'
 import type { RosterEntry } from '@/services/data/profiles/listRoster'
 import { SPACING } from '@/theme'
 import { filterByName } from '@/utils/nameSearch'
-import { PaneHeader } from '../PaneHeader'
 import { NoSearchResults } from './NoSearchResults'
 import { RosterCard } from './RosterCard'
 

@@ -1,11 +1,11 @@
 import type { JSX } from 'react'
 import { AppText } from '@/components/atoms/AppText'
-import { getClearances, type Clearances } from '@/statistics'
+import { CLEARANCE_FIGURES } from '@/components/organisms/report/figures/defenseFigures'
+import { FigureList } from '@/components/organisms/report/figures/FigureList'
+import { RODS_FROM_FRONT } from '@/components/organisms/report/figures/possessionFigures'
+import type { SectionCardProps } from '@/components/organisms/report/reportSubject'
+import { type Clearances, getClearances } from '@/statistics'
 import { formatCount, formatInteger } from '@/utils/formatNumber'
-import { CLEARANCE_FIGURES } from '../figures/defenseFigures'
-import { FigureList } from '../figures/FigureList'
-import { RODS_FROM_FRONT } from '../figures/possessionFigures'
-import type { SectionCardProps } from '../reportSubject'
 import { ReportCard } from './ReportCard'
 
 function describeInterceptions({ interceptedBy }: Clearances): string {

@@ -1,12 +1,12 @@
 import type { JSX } from 'react'
 import { StyleSheet } from 'react-native'
 import { Card } from '@/components/atoms/Card'
-import { CONVERSION } from '../figures/attackFigures'
-import { CLEARANCES_KEPT } from '../figures/defenseFigures'
-import { FigureList } from '../figures/FigureList'
-import { FigureTiles } from '../figures/FigureTiles'
-import { PASS_SUCCESS } from '../figures/midfieldFigures'
-import type { SectionCardProps } from '../reportSubject'
+import { CONVERSION } from '@/components/organisms/report/figures/attackFigures'
+import { CLEARANCES_KEPT } from '@/components/organisms/report/figures/defenseFigures'
+import { FigureList } from '@/components/organisms/report/figures/FigureList'
+import { FigureTiles } from '@/components/organisms/report/figures/FigureTiles'
+import { PASS_SUCCESS } from '@/components/organisms/report/figures/midfieldFigures'
+import type { SectionCardProps } from '@/components/organisms/report/reportSubject'
 import { ReportCard } from './ReportCard'
 
 export const HEADLINE_FIGURES = [CONVERSION, PASS_SUCCESS, CLEARANCES_KEPT]

@@ -1,11 +1,15 @@
 import type { JSX } from 'react'
 import { MAX_DRAWN_PASS_COUNT, PassMap } from '@/components/charts/PassMap'
+import { FigureTiles } from '@/components/organisms/report/figures/FigureTiles'
+import { ROUTE_FIGURES } from '@/components/organisms/report/figures/midfieldFigures'
+import {
+    getMapColors,
+    getSelectedSubject,
+    type SectionCardProps,
+} from '@/components/organisms/report/reportSubject'
+import { formatRate } from '@/components/organisms/report/reportText'
 import { summarizeMidfield } from '@/statistics'
 import { useTheme } from '@/theme'
-import { FigureTiles } from '../figures/FigureTiles'
-import { ROUTE_FIGURES } from '../figures/midfieldFigures'
-import { getMapColors, getSelectedSubject, type SectionCardProps } from '../reportSubject'
-import { formatRate } from '../reportText'
 import { MapLegend } from './MapLegend'
 import { ReportCard } from './ReportCard'
 import { SubjectChips } from './SubjectChips'

@@ -1,9 +1,13 @@
 import sumBy from 'lodash/sumBy'
 import type { JSX } from 'react'
+import { FigureList } from '@/components/organisms/report/figures/FigureList'
+import {
+    BALLS_LOST,
+    BALLS_PLAYED,
+    createTimeShareFigure,
+} from '@/components/organisms/report/figures/possessionFigures'
+import type { SectionCardProps } from '@/components/organisms/report/reportSubject'
 import { summarizePossession } from '@/statistics'
-import { FigureList } from '../figures/FigureList'
-import { BALLS_LOST, BALLS_PLAYED, createTimeShareFigure } from '../figures/possessionFigures'
-import type { SectionCardProps } from '../reportSubject'
 import { ReportCard } from './ReportCard'
 
 export function PossessionCard({ subjects, allSubjects }: SectionCardProps): JSX.Element {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Card } from '@/components/atoms/Card'
 import { Icon } from '@/components/atoms/Icon'
+import type { Remark } from '@/components/organisms/report/remarks'
 import { SPACING } from '@/theme'
-import type { Remark } from '../remarks'
 
 export interface RemarksCardProps {
     remarks: readonly Remark[]

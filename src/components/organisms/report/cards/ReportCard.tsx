@@ -3,9 +3,9 @@ import { StyleSheet, type ViewProps } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { Card } from '@/components/atoms/Card'
 import { Row } from '@/components/atoms/Row'
+import type { ReportSubject } from '@/components/organisms/report/reportSubject'
+import { SubjectSwatch } from '@/components/organisms/report/SubjectSwatch'
 import { SPACING } from '@/theme'
-import type { ReportSubject } from '../reportSubject'
-import { SubjectSwatch } from '../SubjectSwatch'
 
 export interface ReportCardProps {
     title: string

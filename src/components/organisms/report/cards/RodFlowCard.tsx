@@ -1,15 +1,15 @@
 import type { JSX } from 'react'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { ChipGroup } from '@/components/molecules/ChipGroup'
-import { useLayout } from '@/hooks/useLayout'
-import { ROD_LABELS, SHORT_ROD_LABELS } from '@/utils/labels'
-import { FigureList } from '../figures/FigureList'
+import { FigureList } from '@/components/organisms/report/figures/FigureList'
 import {
     createLossFigures,
     createOriginFigures,
     RODS_FROM_FRONT,
-} from '../figures/possessionFigures'
-import type { SectionCardProps } from '../reportSubject'
+} from '@/components/organisms/report/figures/possessionFigures'
+import type { SectionCardProps } from '@/components/organisms/report/reportSubject'
+import { useLayout } from '@/hooks/useLayout'
+import { ROD_LABELS, SHORT_ROD_LABELS } from '@/utils/labels'
 import { ReportCard } from './ReportCard'
 
 /** How the chosen rod got its balls, and where it lost them to. */

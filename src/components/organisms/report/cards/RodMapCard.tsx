@@ -1,6 +1,6 @@
 import type { JSX } from 'react'
-import type { SectionCardProps } from '../reportSubject'
-import { SubjectRodMap } from '../SubjectRodMap'
+import type { SectionCardProps } from '@/components/organisms/report/reportSubject'
+import { SubjectRodMap } from '@/components/organisms/report/SubjectRodMap'
 import { ReportCard } from './ReportCard'
 
 export function RodMapCard({

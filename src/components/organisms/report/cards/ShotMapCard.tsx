@@ -3,12 +3,16 @@ import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { GoalMouthChart } from '@/components/charts/GoalMouthChart'
 import { getShotsPerMark, GOAL_PARTS_FROM_LEFT } from '@/components/charts/goalMouthLayout'
 import { MAX_DRAWN_SHOT_COUNT, ShotMap } from '@/components/charts/ShotMap'
-import { summarizeAttack, type GoalPart } from '@/statistics'
+import { createRateValue, type FigureLabel } from '@/components/organisms/report/figures/figure'
+import { FigureTiles } from '@/components/organisms/report/figures/FigureTiles'
+import {
+    getMapColors,
+    getSelectedSubject,
+    type SectionCardProps,
+} from '@/components/organisms/report/reportSubject'
+import { type GoalPart, summarizeAttack } from '@/statistics'
 import { useTheme } from '@/theme'
 import { formatCount } from '@/utils/formatNumber'
-import { createRateValue, type FigureLabel } from '../figures/figure'
-import { FigureTiles } from '../figures/FigureTiles'
-import { getMapColors, getSelectedSubject, type SectionCardProps } from '../reportSubject'
 import { MapLegend } from './MapLegend'
 import { ReportCard } from './ReportCard'
 import { SubjectChips } from './SubjectChips'

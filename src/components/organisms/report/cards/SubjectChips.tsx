@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate'
 import type { JSX } from 'react'
 import { ChipGroup } from '@/components/molecules/ChipGroup'
-import type { SectionCardProps } from '../reportSubject'
+import type { SectionCardProps } from '@/components/organisms/report/reportSubject'
 
 /** Two chips of this length fit side by side on a small phone. */
 const MAX_LABEL_LENGTH = 15

@@ -3,17 +3,20 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { TempoHistogram } from '@/components/charts/TempoHistogram'
-import { getHistogramScale, summarizeTempo } from '@/statistics'
-import { createStyleHook, SPACING, useTheme } from '@/theme'
-import { FigureTiles } from '../figures/FigureTiles'
-import { createTempoTiles, createWaitTiles } from '../figures/tempoFigures'
-import { getSubjectColor, type SectionCardProps } from '../reportSubject'
+import { FigureTiles } from '@/components/organisms/report/figures/FigureTiles'
+import {
+    createTempoTiles,
+    createWaitTiles,
+} from '@/components/organisms/report/figures/tempoFigures'
+import { getSubjectColor, type SectionCardProps } from '@/components/organisms/report/reportSubject'
 import {
     describeMiddleHalf,
     formatQuartiles,
     formatSampleCount,
     TEMPO_SCOPE_TEXTS,
-} from '../tempoText'
+} from '@/components/organisms/report/tempoText'
+import { getHistogramScale, summarizeTempo } from '@/statistics'
+import { createStyleHook, SPACING, useTheme } from '@/theme'
 import { ReportCard } from './ReportCard'
 import { TempoStateNotice } from './TempoStateNotice'
 

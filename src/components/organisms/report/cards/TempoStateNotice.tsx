@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
 import { Notice } from '@/components/molecules/Notice'
+import { describeReadableTempo, TEMPO_SCOPE_TEXTS } from '@/components/organisms/report/tempoText'
 import { MIN_TEMPO_SAMPLE_COUNT, type TempoScope, type TempoSummary } from '@/statistics'
-import { describeReadableTempo, TEMPO_SCOPE_TEXTS } from '../tempoText'
 
 export interface TempoStateNoticeProps {
     scope: TempoScope

@@ -1,7 +1,7 @@
 import type { ComponentType, JSX } from 'react'
-import type { Figure } from '../figures/figure'
-import { FigureList } from '../figures/FigureList'
-import type { SectionCardProps } from '../reportSubject'
+import type { Figure } from '@/components/organisms/report/figures/figure'
+import { FigureList } from '@/components/organisms/report/figures/FigureList'
+import type { SectionCardProps } from '@/components/organisms/report/reportSubject'
 import { ReportCard } from './ReportCard'
 
 /** Returns a card that is a title and a list of figures; `emptyText` is as in `FigureList`. */

@@ -1,4 +1,4 @@
-import { getConversion, getGoalSources, summarizeAttack, type GoalSources } from '@/statistics'
+import { getConversion, getGoalSources, type GoalSources, summarizeAttack } from '@/statistics'
 import { createCountValue, createRateValue, type Figure } from './figure'
 
 export const CONVERSION: Figure = {

@@ -1,5 +1,4 @@
 import { getClearances, getClearancesKept, getShotsStopped, summarizeDefense } from '@/statistics'
-
 import { createCountValue, createGoalsValue, createRateValue, type Figure } from './figure'
 
 export const CLEARANCES_KEPT: Figure = {

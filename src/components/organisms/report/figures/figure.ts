@@ -1,4 +1,4 @@
-import { getRatio, type Counts, type Rate } from '@/statistics'
+import { type Counts, getRatio, type Rate } from '@/statistics'
 import { formatCount, formatCountOfTotal, formatInteger, formatPercent } from '@/utils/formatNumber'
 
 export interface FigureValue {

@@ -1,5 +1,4 @@
-import { getPassSuccess, summarizeMidfield, type Destination } from '@/statistics'
-
+import { type Destination, getPassSuccess, summarizeMidfield } from '@/statistics'
 import { createCountValue, createGoalsValue, createRateValue, type Figure } from './figure'
 
 export const PASS_SUCCESS: Figure = {

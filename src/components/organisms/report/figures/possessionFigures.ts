@@ -1,5 +1,5 @@
-import { BALL_ORIGINS, getRodCounts, summarizePossession, type BallOrigin } from '@/statistics'
 import type { Destination } from '@/statistics'
+import { BALL_ORIGINS, type BallOrigin, getRodCounts, summarizePossession } from '@/statistics'
 import type { Rod } from '@/types'
 import { formatInteger } from '@/utils/formatNumber'
 import { formatVideoTime } from '@/utils/formatTime'

@@ -1,16 +1,16 @@
+import { formatSeconds } from '@/components/organisms/report/reportText'
+import { formatQuartiles } from '@/components/organisms/report/tempoText'
 import {
+    type Counts,
     getSuccessByWait,
     getUsualHoldMs,
-    READABLE_IQR_MS,
-    WAIT_LENGTHS,
-    type Counts,
     type Quartiles,
+    READABLE_IQR_MS,
     type TempoScope,
     type TempoSummary,
+    WAIT_LENGTHS,
     type WaitLength,
 } from '@/statistics'
-import { formatSeconds } from '../reportText'
-import { formatQuartiles } from '../tempoText'
 import { createRateValue, type FigureLabel } from './figure'
 import type { FigureTile } from './FigureTiles'
 

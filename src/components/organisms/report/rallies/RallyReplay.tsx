@@ -1,17 +1,17 @@
-import { useMemo, type JSX } from 'react'
+import { type JSX, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
 import { LinkButton } from '@/components/atoms/LinkButton'
 import { Row } from '@/components/atoms/Row'
 import { SectionLabel } from '@/components/atoms/SectionLabel'
 import { ReplayDrawing } from '@/components/charts/ReplayDrawing'
+import type { SetReportData } from '@/components/organisms/report/set/setReportData'
+import { useReplay } from '@/hooks/report/useReplay'
 import { useLayout } from '@/hooks/useLayout'
 import { createReplayKeyframes } from '@/statistics'
 import { SPACING } from '@/theme'
-import type { SetReportData } from '../set/setReportData'
 import { PossessionLine } from './PossessionLine'
 import type { RallyItem } from './rallyText'
-import { useReplay } from '@/hooks/report/useReplay'
 
 /** Leaves room for Play again under the table on a phone in landscape. */
 const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.85

@@ -1,10 +1,9 @@
-import { findIntervalIndex, getIntervalLineup, isBackRod } from '@/statistics'
+import { getTeamLabel, type SetReportData } from '@/components/organisms/report/set/setReportData'
 import type { DerivedPossession, Rally } from '@/statistics'
+import { findIntervalIndex, getIntervalLineup, isBackRod } from '@/statistics'
 import type { BySide, ReleaseType } from '@/types'
-
 import { formatVideoTime } from '@/utils/formatTime'
 import { GOAL_TYPE_LABELS } from '@/utils/labels'
-import { getTeamLabel, type SetReportData } from '../set/setReportData'
 
 export interface RallyItem {
     rally: Rally

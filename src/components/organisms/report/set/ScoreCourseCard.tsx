@@ -1,10 +1,10 @@
 import type { JSX } from 'react'
 import { AppText } from '@/components/atoms/AppText'
 import { ScoreCourseChart } from '@/components/charts/ScoreCourseChart'
+import { ReportCard } from '@/components/organisms/report/cards/ReportCard'
 import { summarizeScoreCourse } from '@/statistics'
 import { useTheme } from '@/theme'
 import { formatCount } from '@/utils/formatNumber'
-import { ReportCard } from '../cards/ReportCard'
 import { getTeamLabel, type SetReportData } from './setReportData'
 
 /** Two goals in a row are ordinary. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { LinkButton } from '@/components/atoms/LinkButton'
 import { Notice } from '@/components/molecules/Notice'
-import type { Statement } from '../reportText'
+import type { Statement } from '@/components/organisms/report/reportText'
 
 export interface TrackingNoticeProps {
     gap: Statement

@@ -1,8 +1,8 @@
+import type { ReportTeam, ReportTeams } from '@/components/organisms/report/Scoreboard'
 import { deriveSetStatistics, type SetStatistics } from '@/statistics'
 import type { GameSet, SetRecord, Side } from '@/types'
 import { COLOR_LABELS } from '@/utils/labels'
 import { listPlayerIds, type PlayerNames } from '@/utils/playerNames'
-import type { ReportTeam, ReportTeams } from '../Scoreboard'
 
 /** All that the report of one set shows. */
 export interface SetReportData {

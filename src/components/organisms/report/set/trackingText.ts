@@ -1,6 +1,6 @@
-import { TABLE_RODS, type GameSet, type TrackingCoverage } from '@/types'
+import type { Statement } from '@/components/organisms/report/reportText'
+import { type GameSet, TABLE_RODS, type TrackingCoverage } from '@/types'
 import { formatPercent } from '@/utils/formatNumber'
-import type { Statement } from '../reportText'
 import { getTeamLabel, type SetReportData } from './setReportData'
 
 /** Even a clear video lacks the ball for up to a third of the time, mostly between rallies. */

@@ -1,8 +1,8 @@
-import { getConversion, getPassSuccess, type Counts, type Rate } from '@/statistics'
+import { hasRodStatistics } from '@/components/organisms/report/reportSubject'
+import { describeTeam, formatRate } from '@/components/organisms/report/reportText'
+import type { ReportTeams } from '@/components/organisms/report/Scoreboard'
+import { type Counts, getConversion, getPassSuccess, type Rate } from '@/statistics'
 import { formatPercent, formatScore } from '@/utils/formatNumber'
-import { hasRodStatistics } from '../reportSubject'
-import { describeTeam, formatRate } from '../reportText'
-import type { ReportTeams } from '../Scoreboard'
 
 export interface ShareSummary {
     /** What was played and when: "Club night · Set 2 · 11 Jan 2027". */
