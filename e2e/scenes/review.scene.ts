@@ -63,6 +63,7 @@ scene('split of a doubles video', async ({ app, page, capture }) => {
     await capture('review-split')
     await getButton(page, 'Split').click()
     await page.getByText('5 of 5').waitFor()
+    await page.getByRole('alert').waitFor({ state: 'hidden' })
     await finishReview(page)
     await capture('review-next-set')
 })
