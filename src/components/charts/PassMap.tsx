@@ -12,7 +12,8 @@ import { RodLines } from './RodLines'
 export const MAX_DRAWN_PASS_COUNT = 24
 
 const LEFT_X = 300
-const LABEL_X = LEFT_X + 14
+/** Between the opposing defense and goalie, where no rod crosses a label. */
+const LABEL_X = (7 / 8) * TABLE_LENGTH_MM
 
 export interface PassMapProps {
     description: string
@@ -40,7 +41,7 @@ export function PassMap({ description, marks, colors: rodColors }: PassMapProps)
                             fill={colors.text}
                             opacity={0.08}
                         />
-                        <ChartText x={LABEL_X} y={y + WALL_MARGIN_MM / 2} anchor="start" size={32}>
+                        <ChartText x={LABEL_X} y={y + WALL_MARGIN_MM / 2} size={32}>
                             {label}
                         </ChartText>
                     </G>

@@ -4,16 +4,18 @@ import { useLayout } from '@/hooks/useLayout'
 import { HINGE_GUTTER, SPACING } from '@/theme'
 
 export interface BottomBarProps {
+    /** The bar is itself inside one pane. */
+    isInPane?: boolean
     children: ReactNode
 }
 
-/** One or two buttons of equal width. Unfolded, each stays on its side of the hinge. */
-export function BottomBar({ children }: BottomBarProps): JSX.Element {
-    const { isUnfolded } = useLayout()
+/** One or two buttons of equal width. In a wide window, each stays in its pane. */
+export function BottomBar({ isInPane = false, children }: BottomBarProps): JSX.Element {
+    const spansPanes = useLayout().hasPanes && !isInPane
     const buttons = Children.toArray(children)
     return (
-        <View style={[styles.bar, isUnfolded && styles.unfolded]}>
-            {isUnfolded && buttons.length === 1 && <View style={styles.cell} />}
+        <View style={[styles.bar, spansPanes && styles.panes]}>
+            {spansPanes && buttons.length === 1 && <View style={styles.cell} />}
             {buttons.map((button, index) => (
                 <View key={index} style={styles.cell}>
                     {button}
@@ -31,6 +33,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.lg,
         paddingVertical: SPACING.md,
     },
-    unfolded: { gap: HINGE_GUTTER },
+    panes: { gap: HINGE_GUTTER },
     cell: { flex: 1 },
 })

@@ -9,6 +9,8 @@ import { DARK_PALETTE, HINGE_GUTTER, MAX_COLUMN_WIDTH, RADIUS, SPACING, TYPE_SCA
 const MESSAGE_DURATION_MS = 6000
 /** Keeps the message above the tab bar and a screen's bottom buttons. */
 const BOTTOM_OFFSET = 72
+/** Leaves the header's buttons uncovered. */
+const TOP_EDGE_MAX_WIDTH = 512
 
 export interface MessageBarProps {
     text: string
@@ -17,7 +19,7 @@ export interface MessageBarProps {
 }
 
 export function MessageBar({ text, action, onDismiss }: MessageBarProps): JSX.Element {
-    const { isUnfolded } = useLayout()
+    const { isLandscape, isUnfolded } = useLayout()
     return (
         <Snackbar
             visible
@@ -25,7 +27,11 @@ export function MessageBar({ text, action, onDismiss }: MessageBarProps): JSX.El
             duration={MESSAGE_DURATION_MS}
             action={action && { ...action, labelStyle: TYPE_SCALE.button }}
             onDismiss={onDismiss}
-            wrapperStyle={[styles.wrapper, isUnfolded && styles.leftPane]}
+            wrapperStyle={[
+                styles.wrapper,
+                isUnfolded && styles.leftPane,
+                isLandscape && !isUnfolded && styles.topEdge,
+            ]}
             style={styles.bar}
         >
             <AppText variant="bodyStrong" color={DARK_PALETTE.text}>
@@ -38,5 +44,7 @@ export function MessageBar({ text, action, onDismiss }: MessageBarProps): JSX.El
 const styles = StyleSheet.create({
     wrapper: { bottom: BOTTOM_OFFSET, alignSelf: 'center', maxWidth: MAX_COLUMN_WIDTH },
     leftPane: { left: 0, width: '50%', paddingRight: HINGE_GUTTER / 2 - SPACING.lg },
+    // A short window has no room between a dialog's buttons and the screen's.
+    topEdge: { top: 0, bottom: 'auto', paddingHorizontal: 0, maxWidth: TOP_EDGE_MAX_WIDTH },
     bar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.card },
 })

@@ -72,7 +72,7 @@ export function ReviewLayout(props: ReviewLayoutProps): JSX.Element {
                 <View style={[styles.fill, isUnfolded && styles.listPane]}>{list}</View>
                 {!isUnfolded && (
                     <View style={styles.bar}>
-                        <BottomBar>
+                        <BottomBar isInPane>
                             {props.secondaryButton}
                             {props.primaryButton}
                         </BottomBar>
