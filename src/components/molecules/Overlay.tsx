@@ -2,6 +2,7 @@ import { type JSX, type ReactNode, useContext, useEffect, useState } from 'react
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDoubleTapShield } from '@/hooks/useDoubleTapShield'
 import { useLayout } from '@/hooks/useLayout'
 import { MessageDismissalContext } from '@/hooks/useMessage'
 import { createStyleHook, HINGE_GUTTER, RADIUS, SPACING } from '@/theme'
@@ -23,6 +24,7 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
     const insets = useSafeAreaInsets()
     const dismissMessage = useContext(MessageDismissalContext)
     useEffect(dismissMessage, [dismissMessage])
+    useDoubleTapShield()
     // Paper fades a modal in only when `visible` changes after mounting.
     const [isVisible, setIsVisible] = useState(false)
     useEffect(() => {

@@ -4,6 +4,7 @@ import { PaperProvider } from 'react-native-paper'
 import { Icon, type IconName } from '@/components/atoms/Icon'
 import { useTheme } from '@/theme'
 import { createNavigationTheme, createPaperTheme } from '@/theme/libraryThemes'
+import { DoubleTapShield } from './DoubleTapShield'
 import { MessageProvider } from './MessageProvider'
 
 function renderPaperIcon(props: { name: string; size: number; color?: string }): JSX.Element {
@@ -24,7 +25,9 @@ export function ScreenProviders({ children }: ScreenProvidersProps): JSX.Element
     return (
         <NavigationContainer theme={navigationTheme}>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                <MessageProvider>{children}</MessageProvider>
+                <DoubleTapShield>
+                    <MessageProvider>{children}</MessageProvider>
+                </DoubleTapShield>
             </PaperProvider>
         </NavigationContainer>
     )
