@@ -1,4 +1,5 @@
 import type { FrameLocator, Page } from '@playwright/test'
+import { getButton } from './support/review'
 import { expect, test } from './support/test'
 
 // Without an emulated color scheme, the frame follows the theme control.
@@ -41,4 +42,17 @@ test("the theme control sets the app's system theme", async ({ app: { page } }) 
     await pressControl(page, 'Light')
 
     await expect.poll(prefersDarkTheme).toBe(false)
+})
+
+test('a list under another screen stays virtualized, as on a phone', async ({ app, page }) => {
+    await app.loadSampleSeason()
+    await app.start()
+
+    await getButton(page, /Done\./)
+        .first()
+        .click()
+    await page.getByRole('img').first().waitFor()
+
+    // The season has 72 sets.
+    expect(await page.locator('[aria-label*=". Done."]').count()).toBeLessThan(30)
 })

@@ -34,6 +34,15 @@ body,
     overflow: clip;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. With React Navigation's `display: none`, a list
+ * would measure rows of zero height and mount all of them.
+ */
+#root div[style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+}
+
 .fill-parent {
     position: absolute;
     inset: 0;

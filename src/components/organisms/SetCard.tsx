@@ -1,4 +1,4 @@
-import type { JSX } from 'react'
+import { memo, type JSX } from 'react'
 import type { BadgeProps } from '@/components/atoms/Badge'
 import { ScoreCard } from '@/components/molecules/ScoreCard'
 import { getScoreResult } from '@/components/molecules/ScoreLine'
@@ -36,8 +36,7 @@ function getStatusBadge({ status, pendingGoalCount }: SetCardProps['set']): Badg
     }
 }
 
-/** Opens the set on the screen that continues it. */
-export function SetCard({ set, caption, playerNames, sides = SIDES }: SetCardProps): JSX.Element {
+function SetScoreCard({ set, caption, playerNames, sides = SIDES }: SetCardProps): JSX.Element {
     const openSet = useOpenSet()
     const badge = getStatusBadge(set)
     const isDone = set.status === 'done'
@@ -52,3 +51,6 @@ export function SetCard({ set, caption, playerNames, sides = SIDES }: SetCardPro
     }))
     return <ScoreCard caption={caption} badge={badge} lines={lines} onPress={() => openSet(set)} />
 }
+
+/** Opens the set on the screen that continues it. Memoized: each goal decision renders its list. */
+export const SetCard = memo(SetScoreCard)
