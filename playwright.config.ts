@@ -3,10 +3,25 @@ import { SCREEN_SIZES } from './dev/preview/screenSizes'
 import { PREVIEW_URL } from './dev/preview/server/previewAddress'
 import { findChromium } from './e2e/support/findChromium'
 
+/** Hermes has no JIT. Unlike `--jitless`, these flags keep WebAssembly, which sql.js needs. */
+const INTERPRETER_ONLY = '--js-flags=--no-turbofan --no-maglev --no-sparkplug'
+
 export default defineConfig({
     projects: [
         { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
         { name: 'screenshots', testDir: 'e2e/scenes', testMatch: '*.scene.ts' },
+        {
+            name: 'benchmark',
+            testDir: 'e2e/benchmark',
+            testMatch: '*.benchmark.ts',
+            timeout: 900_000,
+            use: {
+                // The pager's animation runs in JavaScript in a browser, but not on a phone.
+                contextOptions: { reducedMotion: 'reduce' },
+                actionTimeout: 120_000,
+                launchOptions: { executablePath: findChromium(), args: [INTERPRETER_ONLY] },
+            },
+        },
     ],
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
