@@ -21,17 +21,6 @@ export function computeTableToImage([first, second, third, fourth]: Corners): Ho
     ].flat()
 }
 
-/** Returns the transform from fractions of the frame to table coordinates. */
-export function computeImageToTable(corners: Corners): Homography {
-    // A homography is defined up to scale, so the adjugate serves as the inverse.
-    const [a, b, c, d, e, f, g, h, i] = computeTableToImage(corners)
-    return [
-        [e * i - f * h, c * h - b * i, b * f - c * e],
-        [f * g - d * i, a * i - c * g, c * d - a * f],
-        [d * h - e * g, b * g - a * h, a * e - b * d],
-    ].flat()
-}
-
 export function projectPoint(homography: Homography, { x, y }: Point): Point {
     const scale = homography[6] * x + homography[7] * y + homography[8]
     return {

@@ -10,8 +10,8 @@ import type { ZoneVisit } from './zoneVisits'
 const MIN_SPEED_GAIN_MPS = 0.5
 /** Only a sample after which the step grows by this much is worth measuring. */
 const MIN_STEP_GAIN_MM = 4
-/** A deflection does not speed the ball up by this factor. */
-const MIN_SPEED_RATIO = 1.6
+/** Neither a deflection nor a flight measured across missed frames gains this factor. */
+const MIN_SPEED_RATIO = 2
 const INCOMING_DISTANCE_MM = 60
 const INCOMING_WINDOW_MS = 100
 

@@ -1,4 +1,4 @@
-import { computeImageToTable, computeTableToImage, projectPoint } from '@/analysis'
+import { computeTableToImage, projectPoint } from '@/analysis'
 import type { Corners, Point } from '@/types'
 
 const BEHIND_GOAL_CORNERS: Corners = [
@@ -26,10 +26,15 @@ describe('the homography', () => {
         )
     })
 
-    it("maps the calibrated corners back to the table's", () => {
-        const homography = computeImageToTable(BEHIND_GOAL_CORNERS)
-        expect(BEHIND_GOAL_CORNERS.map(corner => projectPoint(homography, corner))).toEqual(
-            TABLE_CORNERS.map(createPointMatcher),
+    it("maps the table's center to where the diagonals cross", () => {
+        const trapezoid: Corners = [
+            { x: 0, y: 0 },
+            { x: 3, y: 0 },
+            { x: 2, y: 1 },
+            { x: 1, y: 1 },
+        ]
+        expect(projectPoint(computeTableToImage(trapezoid), { x: 0.5, y: 0.5 })).toEqual(
+            createPointMatcher({ x: 1.5, y: 0.75 }),
         )
     })
 })
