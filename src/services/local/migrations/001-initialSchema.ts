@@ -54,7 +54,8 @@ export const INITIAL_SCHEMA = [
         duration_ms real NOT NULL,
         fps real NOT NULL,
         width_px integer NOT NULL,
-        height_px integer NOT NULL
+        height_px integer NOT NULL,
+        has_done_set integer DEFAULT false NOT NULL
     )`,
     'CREATE UNIQUE INDEX recordings_file_name_unique ON recordings (file_name)',
     `CREATE TABLE set_statistics (
