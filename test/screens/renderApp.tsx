@@ -8,10 +8,17 @@ type ButtonName = string | RegExp
 
 afterEach(() => jest.useRealTimers())
 
-/** Waits for the button to be enabled, presses it, and lets any input lock expire. */
-export async function pressButton(name: ButtonName): Promise<void> {
-    await userEvent.press(await screen.findByRole('button', { name, disabled: false }))
+/** Lets any input lock expire. */
+export async function waitUntilUnlocked(): Promise<void> {
     await act(() => jest.advanceTimersByTimeAsync(INPUT_LOCK_MS))
+}
+
+/** Presses the button once it is enabled, outside any input lock. */
+export async function pressButton(name: ButtonName): Promise<void> {
+    const button = await screen.findByRole('button', { name, disabled: false })
+    await waitUntilUnlocked()
+    await userEvent.press(button)
+    await waitUntilUnlocked()
 }
 
 export async function pressRadio(name: ButtonName): Promise<void> {

@@ -1,9 +1,9 @@
 import without from 'lodash/without'
-import type { PlaybackClock } from '@/hooks/playback/playbackClock'
 import { useAction } from '@/hooks/useAction'
 import { useUpdateSetMutation } from '@/store'
 import type { GameSet, SetSetup, Side } from '@/types'
 import { listSwitchTimes, setLegStart, setSwitchTimes } from '@/utils/setupEditing'
+import type { ReviewSelection } from './useReviewSelection'
 
 export interface LineupActions {
     /** Both act at the video's current time. */
@@ -14,12 +14,16 @@ export interface LineupActions {
 }
 
 /** Position switches in doubles, and the changes of legs in a relay. */
-export function useLineupActions(set: GameSet, clock: PlaybackClock): LineupActions {
+export function useLineupActions(
+    set: GameSet,
+    { playback, inputLock }: ReviewSelection,
+): LineupActions {
     const [updateSet] = useUpdateSetMutation()
-    const { run: saveTeams } = useAction(({ teams }: SetSetup) =>
-        updateSet({ setId: set.id, teams }).unwrap(),
-    )
-    const getTimeMs = (): number => Math.round(clock.getTimeMs())
+    const { run: saveTeams } = useAction(async ({ teams }: SetSetup) => {
+        await updateSet({ setId: set.id, teams }).unwrap()
+        inputLock.lock()
+    })
+    const getTimeMs = (): number => Math.round(playback.clock.getTimeMs())
     const listTimesMs = (side: Side): number[] => listSwitchTimes(set.teams[side])
 
     return {

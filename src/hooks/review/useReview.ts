@@ -45,7 +45,7 @@ export function useReview(detail: SetDetail, video: SetVideo): Review {
         history,
         selection,
         goalActions: useGoalActions(detail, selection, history),
-        lineupActions: useLineupActions(detail.set, playback.clock),
+        lineupActions: useLineupActions(detail.set, selection),
         split: useSplit(detail.set, playback),
     }
 }

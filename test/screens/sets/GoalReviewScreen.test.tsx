@@ -9,7 +9,7 @@ import {
     startTestApp,
     type TestApp,
 } from '../../services/data/testApp'
-import { openNewestSet, pressButton, pressRadio } from '../renderApp'
+import { openNewestSet, pressButton, pressRadio, waitUntilUnlocked } from '../renderApp'
 
 let app: TestApp
 
@@ -263,6 +263,18 @@ describe('lineups', () => {
         })
     })
 
+    test('a double tap on a switch’s remove button does not decide the goal under it', async () => {
+        await openReview({ format: '2v2', teams: buildTeams(['a1', 'a2'], ['b1', 'b2']) })
+        await pressButton('More actions')
+        await pressButton(/Red switched positions/)
+
+        await userEvent.press(await screen.findByRole('button', { name: /^Remove the switch/ }))
+        await userEvent.press(screen.getByRole('button', { name: 'Confirm goal at 00:35' }))
+        await waitUntilUnlocked()
+
+        expect(screen.getByText('0 of 2 checked')).toBeVisible()
+    })
+
     test('the start of a relay leg moves from its closing goal to the current time', async () => {
         const teams = buildTeams(['a1'], ['b1'])
         teams.A.segments.push({ startMs: null, attackPlayerId: 'a2', defensePlayerId: 'a2' })
@@ -305,6 +317,17 @@ describe('finishing', () => {
         await pressButton('Split into two sets')
 
         expect(await screen.findByText('Did the teams change sides?')).toBeOnTheScreen()
+    })
+
+    test('a double tap on Finish review does not confirm the dialog under it', async () => {
+        await createConfirmedSet(app)
+        await openNewestSet(app)
+
+        await userEvent.press(await screen.findByRole('button', { name: 'Finish review' }))
+        await userEvent.press(await screen.findByRole('button', { name: 'Finish' }))
+        await waitUntilUnlocked()
+
+        expect(await listVideoNames(app)).toHaveLength(1)
     })
 
     test('a failed write keeps the video and the dialog', async () => {
