@@ -8,6 +8,9 @@ import type { Goal, GoalState, SetRecord, Side } from '@/types'
 import type { ReviewSelection } from './useReviewSelection'
 import type { UndoHistory } from './useUndoHistory'
 
+/** Each change of a mutation's status would render the whole screen again. */
+const WITHOUT_STATUS = { selectFromResult: () => ({}) }
+
 /** A goal in the editor. A new one has no team until the user chooses it. */
 export interface GoalDraft extends Omit<Goal, 'team'> {
     team: Side | null
@@ -48,8 +51,8 @@ export function useGoalActions(
     history: UndoHistory,
 ): GoalActions {
     const { playback, inputLock } = selection
-    const [saveGoal] = useSaveGoalMutation()
-    const [deleteGoal] = useDeleteGoalMutation()
+    const [saveGoal] = useSaveGoalMutation(WITHOUT_STATUS)
+    const [deleteGoal] = useDeleteGoalMutation(WITHOUT_STATUS)
     const [draft, setDraft] = useState<GoalDraft | null>(null)
     const [initialDraft, setInitialDraft] = useState<GoalDraft | null>(null)
 
