@@ -111,6 +111,19 @@ test('an unreviewed set shows as pending', async ({ app, page }) => {
     await expect(page.getByRole('button', { name: 'Ana 3, Ben 2. 1 set pending' })).toBeVisible()
 })
 
+test('deleting an unreviewed set returns to its match', async ({ app, page }) => {
+    await app.loadLibrary({ ...matchLibrary, records: [] })
+    await app.loadSampleSet('review', { set: { competitionId: final.id } })
+    await app.start()
+    await openCompetition(page, 'Final')
+    await page.getByRole('button', { name: /goals to review/ }).click()
+
+    await chooseMenuItem(page, 'Delete set')
+    await page.getByRole('button', { name: 'Delete set' }).click()
+
+    await expect(page.getByRole('heading', { name: 'Final' })).toBeVisible()
+})
+
 test('a shared match names its teams and sets won', async ({ app, page }) => {
     await app.loadLibrary(matchLibrary)
     await app.start()

@@ -23,3 +23,9 @@ export function removeSetupForm(state: NavigationState): NavigationAction {
     const routes = state.routes.filter(({ name }) => name !== 'NewSet')
     return CommonActions.reset({ ...state, index: routes.length - 1, routes })
 }
+
+/** Unlike going back, this passes the screen's leave guard. */
+export function removeCurrentScreen(state: NavigationState): NavigationAction {
+    const routes = state.routes.slice(0, -1)
+    return CommonActions.reset({ ...state, index: routes.length - 1, routes })
+}

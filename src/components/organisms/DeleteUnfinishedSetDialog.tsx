@@ -1,7 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { ConfirmDialog } from '@/components/molecules/ConfirmDialog'
 import { useAction } from '@/hooks/useAction'
+import { removeCurrentScreen } from '@/navigation/setupActions'
 import type { SetDetail } from '@/services/data/sets/loadSetDetail'
 import { useDeleteSetMutation } from '@/store'
 
@@ -25,7 +26,7 @@ export function DeleteUnfinishedSetDialog({
     const [deleteSet] = useDeleteSetMutation()
     const deletion = useAction(async () => {
         await deleteSet(detail.set.id).unwrap()
-        navigation.dispatch(StackActions.popToTop())
+        navigation.dispatch(removeCurrentScreen)
     })
     return (
         <ConfirmDialog

@@ -1,16 +1,16 @@
 import { NavigationContainerRefContext } from '@react-navigation/native'
 import {
+    type JSX,
+    type ReactNode,
     useCallback,
     useContext,
     useEffect,
     useRef,
     useState,
-    type JSX,
-    type ReactNode,
 } from 'react'
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native'
-import { INPUT_LOCK_MS } from '@/hooks/useInputLock'
+import { type GestureResponderEvent,StyleSheet, View } from 'react-native'
 import { DoubleTapShieldContext } from '@/hooks/useDoubleTapShield'
+import { INPUT_LOCK_MS } from '@/hooks/useInputLock'
 import { TOUCH_TARGET } from '@/theme'
 
 interface Position {
