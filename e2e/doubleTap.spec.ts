@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test'
 import { openPlayersTab, openProfile } from './support/players'
-import { getBounds, getButton, openSampleSet } from './support/review'
+import { confirmAllGoals, getBounds, getButton, openSampleSet } from './support/review'
 import { openSettings } from './support/settings'
 import { expect, test } from './support/test'
 
@@ -52,4 +52,17 @@ test("a double tap on a sheet's backdrop does not press the button under it", as
     await page.waitForTimeout(SETTLE_MS)
 
     await expect(getButton(page, /^Period:/)).toBeVisible()
+})
+
+test('a double tap on Finish review does not press Finish, which lies over it in landscape', async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 640, height: 360 })
+    await openSampleSet(app, 'review')
+    await confirmAllGoals(page)
+
+    await doubleTap(getButton(page, 'Finish review'))
+
+    await expect(page.getByRole('dialog', { name: 'Finish review?' })).toBeVisible()
 })

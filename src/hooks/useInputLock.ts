@@ -9,8 +9,8 @@ export interface InputLock {
 }
 
 /** For a tap that puts another control under the finger, which a double tap would then press. */
-export function useInputLock({ isInitiallyLocked = false } = {}): InputLock {
-    const [isLocked, setIsLocked] = useState(isInitiallyLocked)
+export function useInputLock(): InputLock {
+    const [isLocked, setIsLocked] = useState(false)
     useEffect(() => {
         if (!isLocked) return
         const timeoutId = setTimeout(() => setIsLocked(false), INPUT_LOCK_MS)

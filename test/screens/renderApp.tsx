@@ -13,11 +13,9 @@ export async function waitUntilUnlocked(): Promise<void> {
     await act(() => jest.advanceTimersByTimeAsync(INPUT_LOCK_MS))
 }
 
-/** Presses the button once it is enabled, outside any input lock. */
+/** Waits for the button to be enabled, presses it, and lets any input lock expire. */
 export async function pressButton(name: ButtonName): Promise<void> {
-    const button = await screen.findByRole('button', { name, disabled: false })
-    await waitUntilUnlocked()
-    await userEvent.press(button)
+    await userEvent.press(await screen.findByRole('button', { name, disabled: false }))
     await waitUntilUnlocked()
 }
 

@@ -1,7 +1,6 @@
 import type { JSX, ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/atoms/AppText'
-import { useInputLock } from '@/hooks/useInputLock'
 import { SPACING } from '@/theme'
 import { Overlay } from './Overlay'
 
@@ -18,8 +17,6 @@ export interface DialogProps {
 
 /** Open while it is mounted. */
 export function Dialog({ title, message, onDismiss, actions, children }: DialogProps): JSX.Element {
-    // In landscape the main button can appear under the finger that opened the dialog.
-    const { isLocked } = useInputLock({ isInitiallyLocked: true })
     return (
         <Overlay label={title} placement="center" onDismiss={onDismiss}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -29,7 +26,7 @@ export function Dialog({ title, message, onDismiss, actions, children }: DialogP
                 {message !== undefined && <AppText tone="muted">{message}</AppText>}
                 {children}
             </ScrollView>
-            <View style={[styles.actions, isLocked && styles.locked]}>{actions}</View>
+            <View style={styles.actions}>{actions}</View>
         </Overlay>
     )
 }
@@ -44,5 +41,4 @@ const styles = StyleSheet.create({
         padding: PADDING,
         paddingTop: SPACING.md,
     },
-    locked: { pointerEvents: 'none' },
 })

@@ -2,9 +2,9 @@ import type { JSX } from 'react'
 import { FloatingButton } from '@/components/atoms/FloatingButton'
 import { ListRow } from '@/components/molecules/ListRow'
 import { Sheet } from '@/components/molecules/Sheet'
+import { useNewCompetition } from '@/hooks/competitions/useNewCompetition'
 import { useToggle } from '@/hooks/useToggle'
 import type { CompetitionKind } from '@/types'
-import { useNewCompetition } from './useNewCompetition'
 
 export function NewCompetitionButton(): JSX.Element {
     const sheet = useToggle()

@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { Button } from '@/components/atoms/Button'
 import { BracketIllustration } from '@/components/drawings/BracketIllustration'
 import { EmptyState } from '@/components/molecules/EmptyState'
-import { useNewCompetition } from './useNewCompetition'
+import { useNewCompetition } from '@/hooks/competitions/useNewCompetition'
 
 export function NoMatchesState(): JSX.Element {
     const openForm = useNewCompetition()

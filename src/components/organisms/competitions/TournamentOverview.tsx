@@ -8,6 +8,7 @@ import { BracketIllustration } from '@/components/drawings/BracketIllustration'
 import { CardList } from '@/components/molecules/CardList'
 import { EmptyState } from '@/components/molecules/EmptyState'
 import { ScrollContent } from '@/components/molecules/ScrollContent'
+import { useNewCompetition } from '@/hooks/competitions/useNewCompetition'
 import { useLayout } from '@/hooks/useLayout'
 import { usePlayerNames } from '@/hooks/usePlayerNames'
 import type { TournamentEntry } from '@/services/data/competitions/listCompetitionResults'
@@ -16,7 +17,6 @@ import { HINGE_GUTTER, SPACING } from '@/theme'
 import { MatchCard } from './MatchCard'
 import { describeCompetition } from './matchText'
 import { StandingsCard } from './StandingsCard'
-import { useNewCompetition } from './useNewCompetition'
 
 export function TournamentOverview({ tournament, matches }: TournamentEntry): JSX.Element {
     const navigation = useNavigation()
