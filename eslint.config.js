@@ -66,7 +66,6 @@ module.exports = [
     },
     {
         files: TYPESCRIPT_FILES,
-        ignores: ['{src,test}/analysis/**', 'test/video/**', 'dev/{cli,tracker}/**'],
         plugins: { 'simple-import-sort': importSortPlugin, 'import-paths': relativeImportPlugin },
         rules: {
             // One block: side effects, Node modules, packages, the src alias, relative paths.

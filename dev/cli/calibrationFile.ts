@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { orderCornersClockwise, validateCorners } from '@/analysis'
-import { CAMERA_POSITIONS, type Calibration } from '@/types'
+import { type Calibration, CAMERA_POSITIONS } from '@/types'
 import { describeError } from './command'
 
 const CORNER_FAULTS = {

@@ -1,5 +1,5 @@
 import { MIN_COVERAGE } from '@/analysis'
-import { RODS, SIDES, type Side } from '@/types'
+import { RODS, type Side, SIDES } from '@/types'
 import type { VideoAnalysis } from './videoAnalysis'
 
 function formatPercent(fraction: number | null): string {

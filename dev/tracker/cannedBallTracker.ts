@@ -1,8 +1,8 @@
 import type { Track } from '@/analysis'
 import {
-    TrackerError,
     type BallTracker,
     type CornerSuggestion,
+    TrackerError,
     type TrackingOptions,
     type TrackingProgress,
     type VideoInfo,

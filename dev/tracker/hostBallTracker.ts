@@ -1,7 +1,7 @@
 import {
-    TrackerError,
     type BallTracker,
     type CornerSuggestion,
+    TrackerError,
     type TrackingOptions,
     type TrackingProgress,
     type VideoInfo,

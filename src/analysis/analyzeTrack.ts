@@ -1,8 +1,8 @@
 import type { TimeRange, TrackingCoverage } from '@/types'
 import { findBreaks } from './breaks'
+import { cleanTrack } from './cleaning/cleanTrack'
 import { measureCoverage } from './coverage'
 import { findEvents, type TrackEvents } from './events'
-import { cleanTrack } from './cleaning/cleanTrack'
 import type { Track } from './track'
 
 /** Raise it when the same track would give other events. Each set stores it. */

@@ -1,9 +1,9 @@
 import { sum } from 'd3-array'
 import { TABLE_RODS, type TimeRange, type TrackingCoverage } from '@/types'
 import { findBreaks, trimToActivity } from './breaks'
+import { cleanTrack } from './cleaning/cleanTrack'
 import { getZoneIndex, ZONE_COUNT } from './geometry/zones'
 import { MIN_ABSENCE_MS } from './path/hiddenBall'
-import { cleanTrack } from './cleaning/cleanTrack'
 import type { Track } from './track'
 
 /** Frame counts by zone index. */

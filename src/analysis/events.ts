@@ -1,11 +1,11 @@
 import type { Goal, Possession, TimeRange } from '@/types'
 import { attributeGoal } from './goals/attribution'
 import type { GoalCandidate } from './goals/candidate'
-import { createBallPath, type BallPath } from './path/ballPath'
+import { type BallPath, createBallPath } from './path/ballPath'
 import { completeHiddenBall } from './path/hiddenBall'
 import { createPossession } from './possessions/createPossession'
 import { findTouches } from './possessions/touches'
-import { splitIntoRallies, type Rally } from './rallies'
+import { type Rally, splitIntoRallies } from './rallies'
 import type { Track } from './track'
 
 export interface TrackEvents {

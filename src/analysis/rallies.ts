@@ -1,5 +1,5 @@
 import { findGoalCandidate, type GoalCandidate } from './goals/candidate'
-import { findSampleIndex, type BallPath } from './path/ballPath'
+import { type BallPath, findSampleIndex } from './path/ballPath'
 import { findServeIndex } from './possessions/serve'
 import { findStoppages, isDeadBall } from './stoppages'
 import type { IndexRange, Track } from './track'

@@ -1,6 +1,6 @@
+import { createBallPath } from '@/analysis/path/ballPath'
+import { MIN_SEEN_CONFIDENCE, type Track } from '@/analysis/track'
 import type { TimeRange } from '@/types'
-import { createBallPath } from '../path/ballPath'
-import { MIN_SEEN_CONFIDENCE, type Track } from '../track'
 import { findFalseSightings } from './falseSightings'
 
 /** A ball flies across the table in less than this; earlier estimates are of a hidden ball. */

@@ -1,14 +1,14 @@
-import type { TimeRange } from '@/types'
 import {
+    type BallPath,
     computeDistanceMm,
     computeElapsedMs,
     computeVelocityMps,
-    type BallPath,
     type Sign,
-} from '../path/ballPath'
-import { MIN_ABSENCE_MS } from '../path/hiddenBall'
-import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '../speeds'
-import { joinFragments, splitAtJumps, type Fragment } from './fragments'
+} from '@/analysis/path/ballPath'
+import { MIN_ABSENCE_MS } from '@/analysis/path/hiddenBall'
+import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '@/analysis/speeds'
+import type { TimeRange } from '@/types'
+import { type Fragment, joinFragments, splitAtJumps } from './fragments'
 
 /** A ball that is played moves farther than this; a spot's position only jitters. */
 const MAX_JITTER_MM = 20

@@ -1,5 +1,5 @@
-import type { IndexRange } from '../track'
-import type { BallPath } from '../path/ballPath'
+import type { BallPath } from '@/analysis/path/ballPath'
+import type { IndexRange } from '@/analysis/track'
 
 /** A longer step between two samples is a flight, or a change to another object. */
 const MIN_JUMP_MM = { x: 70, y: 90 }

@@ -1,5 +1,5 @@
-import { GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 import type { BySide, Point, Side } from '@/types'
+import { GOAL_WIDTH_MM, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 
 const MIN_INSIDE_DEPTH_MM = 10
 

@@ -1,8 +1,8 @@
-import { ATTACK_DIRECTIONS } from '../geometry/goalMouth'
-import type { BallPath } from '../path/ballPath'
-import { findLastStationaryMs } from '../possessions/createPossession'
-import type { Touch } from '../possessions/touches'
-import { MIN_SHOT_SPEED_MPS } from '../speeds'
+import { ATTACK_DIRECTIONS } from '@/analysis/geometry/goalMouth'
+import type { BallPath } from '@/analysis/path/ballPath'
+import { findLastStationaryMs } from '@/analysis/possessions/createPossession'
+import type { Touch } from '@/analysis/possessions/touches'
+import { MIN_SHOT_SPEED_MPS } from '@/analysis/speeds'
 import type { GoalCandidate } from './candidate'
 
 /** A ball that trickles in off the goalie or the post was never under the goalie's control. */

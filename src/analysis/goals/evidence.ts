@@ -1,9 +1,9 @@
 import { sum } from 'd3-array'
-import { TABLE_LENGTH_MM, type Side } from '@/types'
-import { computeGoalDistanceMm } from '../geometry/goalMouth'
-import { MAX_UNESTIMATED_HOLD_MS, MIN_ABSENCE_MS } from '../path/hiddenBall'
-import type { Touch } from '../possessions/touches'
-import type { Stoppage } from '../stoppages'
+import { computeGoalDistanceMm } from '@/analysis/geometry/goalMouth'
+import { MAX_UNESTIMATED_HOLD_MS, MIN_ABSENCE_MS } from '@/analysis/path/hiddenBall'
+import type { Touch } from '@/analysis/possessions/touches'
+import type { Stoppage } from '@/analysis/stoppages'
+import { type Side, TABLE_LENGTH_MM } from '@/types'
 import type { GoalTrajectory, TrajectoryKind } from './trajectory'
 
 // Each piece of evidence adds its weight to the log-odds of a goal.

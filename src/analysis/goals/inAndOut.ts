@@ -1,19 +1,19 @@
-import type { Side } from '@/types'
 import {
     ATTACK_DIRECTIONS,
     computeGoalDistanceMm,
     computeMissMm,
     getGoalLineMm,
     isInsideGoal,
-} from '../geometry/goalMouth'
-import { computeVelocityMps, getPositionMm, type BallPath } from '../path/ballPath'
-import { estimateRebound } from '../path/rebound'
-import type { IndexRange } from '../track'
+} from '@/analysis/geometry/goalMouth'
+import { type BallPath, computeVelocityMps, getPositionMm } from '@/analysis/path/ballPath'
+import { estimateRebound } from '@/analysis/path/rebound'
+import type { IndexRange } from '@/analysis/track'
+import type { Side } from '@/types'
 import {
     GOAL_AREA_DEPTH_MM,
     GOAL_LINE_MARGIN_MM,
-    POST_MARGIN_MM,
     type GoalTrajectory,
+    POST_MARGIN_MM,
     type TrajectoryKind,
 } from './trajectory'
 

@@ -1,4 +1,3 @@
-import { TABLE_LENGTH_MM, TABLE_WIDTH_MM, type Point, type Side } from '@/types'
 import {
     ATTACK_DIRECTIONS,
     computeGoalDistanceMm,
@@ -6,18 +5,24 @@ import {
     getGoalLineMm,
     isInsideGoal,
     projectToGoalLine,
-} from '../geometry/goalMouth'
-import { getRodAt } from '../geometry/zones'
-import { computeDistanceMm, findSampleIndex, getPositionMm, type BallPath } from '../path/ballPath'
-import { measureLocalVelocity } from '../path/motion'
-import { MIN_STRIKE_SPEED_MPS } from '../speeds'
-import type { Stoppage } from '../stoppages'
-import type { IndexRange } from '../track'
+} from '@/analysis/geometry/goalMouth'
+import { getRodAt } from '@/analysis/geometry/zones'
+import {
+    type BallPath,
+    computeDistanceMm,
+    findSampleIndex,
+    getPositionMm,
+} from '@/analysis/path/ballPath'
+import { measureLocalVelocity } from '@/analysis/path/motion'
+import { MIN_STRIKE_SPEED_MPS } from '@/analysis/speeds'
+import type { Stoppage } from '@/analysis/stoppages'
+import type { IndexRange } from '@/analysis/track'
+import { type Point, type Side, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 import {
     GOAL_AREA_DEPTH_MM,
     GOAL_LINE_MARGIN_MM,
-    POST_MARGIN_MM,
     type GoalTrajectory,
+    POST_MARGIN_MM,
     type TrajectoryKind,
 } from './trajectory'
 

@@ -1,6 +1,6 @@
 import { bisectLeft } from 'd3-array'
-import { TABLE_LENGTH_MM, TABLE_WIDTH_MM, type Point } from '@/types'
-import type { Track } from '../track'
+import type { Track } from '@/analysis/track'
+import { type Point, TABLE_LENGTH_MM, TABLE_WIDTH_MM } from '@/types'
 
 /** Above about 80 fps, position noise would exceed the movement between two samples. */
 const MIN_SAMPLE_INTERVAL_MS = 12

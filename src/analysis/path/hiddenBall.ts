@@ -1,12 +1,12 @@
-import { TABLE_LENGTH_MM, type Point } from '@/types'
-import { getRodX, getZoneIndex } from '../geometry/zones'
-import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '../speeds'
-import type { Track } from '../track'
+import { getRodX, getZoneIndex } from '@/analysis/geometry/zones'
+import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '@/analysis/speeds'
+import type { Track } from '@/analysis/track'
+import { type Point, TABLE_LENGTH_MM } from '@/types'
 import {
+    type BallPath,
     computeElapsedMs,
     getSign,
     insertSamples,
-    type BallPath,
     type Sample,
     type Sign,
 } from './ballPath'

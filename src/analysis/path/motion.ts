@@ -1,5 +1,5 @@
 import type { Point } from '@/types'
-import { computeElapsedMs, computeVelocityMps, getSign, type BallPath } from './ballPath'
+import { type BallPath, computeElapsedMs, computeVelocityMps, getSign } from './ballPath'
 
 /** A movement that exceeds the noise of a tracked position. */
 const MIN_MOVEMENT_MM = 6

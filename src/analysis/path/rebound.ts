@@ -1,6 +1,6 @@
+import type { IndexRange } from '@/analysis/track'
 import type { Point } from '@/types'
-import type { IndexRange } from '../track'
-import { computeElapsedMs, type BallPath, type Sign } from './ballPath'
+import { type BallPath, computeElapsedMs, type Sign } from './ballPath'
 import { measureLocalVelocity } from './motion'
 
 /** A wall or a figure returns the ball at about half its speed, or less. */

@@ -1,15 +1,15 @@
-import { TABLE_LENGTH_MM, TABLE_RODS } from '@/types'
-import { ATTACK_DIRECTIONS } from '../geometry/goalMouth'
-import { getRodX } from '../geometry/zones'
-import { computeVelocityMps, getSign, type BallPath } from '../path/ballPath'
+import { ATTACK_DIRECTIONS } from '@/analysis/geometry/goalMouth'
+import { getRodX } from '@/analysis/geometry/zones'
+import { type BallPath, computeVelocityMps, getSign } from '@/analysis/path/ballPath'
 import {
     findStallIndex,
     measureFlightVelocity,
     measureLocalVelocity,
     type Scan,
-} from '../path/motion'
-import { MIN_STRIKE_SPEED_MPS } from '../speeds'
-import type { IndexRange } from '../track'
+} from '@/analysis/path/motion'
+import { MIN_STRIKE_SPEED_MPS } from '@/analysis/speeds'
+import type { IndexRange } from '@/analysis/track'
+import { TABLE_LENGTH_MM, TABLE_RODS } from '@/types'
 import type { ZoneVisit } from './zoneVisits'
 
 /** A shorter stop is a rebound or a first-time strike. */

@@ -1,11 +1,11 @@
-import type { Point, Possession, TimeRange } from '@/types'
 import {
+    type BallPath,
     computeDistanceMm,
     computeElapsedMs,
     getPositionMm,
     toTablePosition,
-    type BallPath,
-} from '../path/ballPath'
+} from '@/analysis/path/ballPath'
+import type { Point, Possession, TimeRange } from '@/types'
 import type { Touch } from './touches'
 
 /** A ball that stays within this distance for this time is stationary. */

@@ -1,9 +1,9 @@
+import { ATTACK_DIRECTIONS } from '@/analysis/geometry/goalMouth'
+import type { BallPath } from '@/analysis/path/ballPath'
+import { measureFlightVelocity, measureLocalVelocity } from '@/analysis/path/motion'
+import type { IndexRange } from '@/analysis/track'
 import { TABLE_RODS } from '@/types'
-import { ATTACK_DIRECTIONS } from '../geometry/goalMouth'
-import type { BallPath } from '../path/ballPath'
-import { measureFlightVelocity, measureLocalVelocity } from '../path/motion'
-import type { IndexRange } from '../track'
-import { estimateContact, type Contact } from './control'
+import { type Contact, estimateContact } from './control'
 import type { ZoneVisit } from './zoneVisits'
 
 /** Less than this gain in forward speed is position noise. */

@@ -1,11 +1,11 @@
-import { TABLE_LENGTH_MM, type Point, type ReleaseType, type TableRod } from '@/types'
-import { ATTACK_DIRECTIONS, computeMissMm, projectToGoalLine } from '../geometry/goalMouth'
-import { getRodAt } from '../geometry/zones'
-import { getPositionMm, getSign, type BallPath } from '../path/ballPath'
-import { findStallIndex, measureFlightVelocity, type FlightVelocity } from '../path/motion'
-import { estimateRebound } from '../path/rebound'
-import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '../speeds'
-import type { IndexRange } from '../track'
+import { ATTACK_DIRECTIONS, computeMissMm, projectToGoalLine } from '@/analysis/geometry/goalMouth'
+import { getRodAt } from '@/analysis/geometry/zones'
+import { type BallPath, getPositionMm, getSign } from '@/analysis/path/ballPath'
+import { findStallIndex, type FlightVelocity, measureFlightVelocity } from '@/analysis/path/motion'
+import { estimateRebound } from '@/analysis/path/rebound'
+import { MIN_SHOT_SPEED_MPS, MIN_STRIKE_SPEED_MPS } from '@/analysis/speeds'
+import type { IndexRange } from '@/analysis/track'
+import { type Point, type ReleaseType, TABLE_LENGTH_MM, type TableRod } from '@/types'
 
 /** Replaces `MIN_STRIKE_SPEED_MPS` for a flight so short that its measured speed is a lower bound. */
 const MIN_INEXACT_STRIKE_SPEED_MPS = 0.6

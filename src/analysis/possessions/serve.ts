@@ -1,8 +1,8 @@
+import { type BallPath, computeDistanceMm, computeElapsedMs } from '@/analysis/path/ballPath'
+import { isGapEstimated } from '@/analysis/path/hiddenBall'
+import { findStallIndex, measureLocalVelocity } from '@/analysis/path/motion'
+import type { IndexRange, Track } from '@/analysis/track'
 import { BALL_DIAMETER_MM, TABLE_WIDTH_MM } from '@/types'
-import { computeDistanceMm, computeElapsedMs, type BallPath } from '../path/ballPath'
-import { isGapEstimated } from '../path/hiddenBall'
-import { findStallIndex, measureLocalVelocity } from '../path/motion'
-import type { IndexRange, Track } from '../track'
 
 const VELOCITY_WINDOW_MS = 200
 /** A served ball below this speed was placed on the table, not rolled in. */

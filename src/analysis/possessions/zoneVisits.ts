@@ -1,7 +1,7 @@
+import { getZoneIndex, ZONE_COUNT } from '@/analysis/geometry/zones'
+import type { BallPath } from '@/analysis/path/ballPath'
+import type { IndexRange } from '@/analysis/track'
 import { TABLE_LENGTH_MM } from '@/types'
-import { getZoneIndex, ZONE_COUNT } from '../geometry/zones'
-import type { BallPath } from '../path/ballPath'
-import type { IndexRange } from '../track'
 
 /** Covers the error of corners set with a finger, for a ball that is pinned near a zone border. */
 const HYSTERESIS_MM = 20
