@@ -43,6 +43,18 @@ describe('a false sighting', () => {
         ])
     })
 
+    it('at the other goal, out of reach of any shot, does not take the goal', () => {
+        const builder = addGoalAndSighting(20, 340).wait(30).restartAt(ROD_MM.midfieldB)
+        expect(builder.holdAndPassTo(ROD_MM.attackB).analyze().goals).toMatchObject([{ team: 'A' }])
+    })
+
+    it('that stays in the goal area does not make a goal an in-and-out', () => {
+        const builder = buildAttack().playTo(1225, 8).playTo(1095, 1.4).restartAt(ROD_MM.midfieldB)
+        expect(builder.holdAndPassTo(ROD_MM.attackB).analyze().goals).toMatchObject([
+            { type: 'normal' },
+        ])
+    })
+
     it('that moves like a ball does not hide the goal before it', () => {
         const builder = addGoalAndSighting(ROD_MM.attackB, 100)
             .wait(1500)

@@ -30,6 +30,8 @@ const MAX_DEFLECTED_STEP_MM = 220
 /** No ball travels this far and back to the same position within this time. */
 const MAX_OUTLIER_MS = 300
 const MIN_OUTLIER_DISTANCE_MM = 200
+/** The fastest shots reach 17 m/s. */
+const MAX_BALL_SPEED_MPS = 22
 
 function hasSample(path: BallPath, index: number): boolean {
     return index >= 0 && index < path.sampleCount
@@ -107,6 +109,14 @@ function isOutlier(path: BallPath, { firstIndex, lastIndex }: Fragment): boolean
     )
 }
 
+function isUnreachable(path: BallPath, { firstIndex }: Fragment): boolean {
+    return (
+        hasSample(path, firstIndex - 1) &&
+        computeDistanceMm(path, firstIndex - 1, firstIndex) >
+            MAX_BALL_SPEED_MPS * computeElapsedMs(path, firstIndex - 1, firstIndex)
+    )
+}
+
 function isFalseSighting(path: BallPath, fragment: Fragment): boolean {
     const { firstIndex, lastIndex, travelXMm, travelYMm } = fragment
     const isSpot = Math.max(travelXMm, travelYMm) <= MAX_JITTER_MM
@@ -117,7 +127,7 @@ function isFalseSighting(path: BallPath, fragment: Fragment): boolean {
     const isSuspect =
         lastIndex - firstIndex + 1 >= MIN_STAY_SAMPLE_COUNT
             ? isSpot || isFigure
-            : isOutlier(path, fragment)
+            : isOutlier(path, fragment) || isUnreachable(path, fragment)
     return isSuspect && !isConnected(path, fragment)
 }
 

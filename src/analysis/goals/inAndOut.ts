@@ -71,7 +71,7 @@ function hasSlowApproach(
     return x * ATTACK_DIRECTIONS[team] < MIN_IN_AND_OUT_SPEED_MPS
 }
 
-/** Whether the ball is seen moving away after the turn at the start of `range`, not just elsewhere. */
+/** Whether the ball is seen moving out of the goal area after the turn that starts `range`. */
 function hasReturnFlight(path: BallPath, range: IndexRange, team: Side): boolean {
     const lastIndex = Math.min(range.lastIndex, range.firstIndex + RETURN_SAMPLE_COUNT)
     let returningStepCount = 0
@@ -80,7 +80,10 @@ function hasReturnFlight(path: BallPath, range: IndexRange, team: Side): boolean
         const speedMps = -x * ATTACK_DIRECTIONS[team]
         returningStepCount += Number(speedMps >= Math.max(MIN_RETURN_SPEED_MPS, Math.abs(y) / 4))
     }
-    return returningStepCount >= MIN_RETURNING_STEP_COUNT
+    const hasLeftGoalArea = path.xMm
+        .subarray(range.firstIndex, range.lastIndex + 1)
+        .some(xMm => computeGoalDistanceMm(xMm, team) > GOAL_AREA_DEPTH_MM)
+    return hasLeftGoalArea && returningStepCount >= MIN_RETURNING_STEP_COUNT
 }
 
 function classifyTurn(path: BallPath, index: number, distanceMm: number): TrajectoryKind {
