@@ -65,7 +65,11 @@ export function StandingsCard({ standings }: StandingsCardProps): JSX.Element {
                                 >
                                     {keepNamesUnbroken(name)}
                                 </AppText>
-                                <AppText variant="caption" tone="muted">
+                                <AppText
+                                    variant="caption"
+                                    tone="muted"
+                                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                                >
                                     {describeRecord(standing)}
                                 </AppText>
                             </View>

@@ -7,7 +7,7 @@ export function ResultsOnlyNotice(): JSX.Element {
             icon="information-outline"
             tone="link"
             title="Results only"
-            message="The ball was not tracked in these sets, so they have no rod statistics."
+            message="The ball was not followed in these sets, so they have no rod statistics."
         />
     )
 }

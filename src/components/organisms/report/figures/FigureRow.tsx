@@ -66,7 +66,11 @@ export function FigureRow({
     })
     return (
         <Explainable figure={figure} spokenValue={spokenValue} style={styles.row}>
-            {isLabelAbove && <AppText align="center">{figure.label}</AppText>}
+            {isLabelAbove && (
+                <AppText align="center" style={styles.topLabel}>
+                    {figure.label}
+                </AppText>
+            )}
             <Row gap="xs" isSpread>
                 {isComparison && first}
                 {!isLabelAbove && (
@@ -99,6 +103,7 @@ export function FigureRow({
 const styles = StyleSheet.create({
     row: { minHeight: TOUCH_TARGET, justifyContent: 'center', gap: 2, paddingVertical: SPACING.xs },
     label: { flexShrink: 1 },
+    topLabel: { marginTop: SPACING.md },
     centerLabel: { maxWidth: '50%' },
     comparedValue: { flex: 1 },
     inline: { flexDirection: 'row', alignItems: 'baseline', columnGap: 6 },
