@@ -1,4 +1,4 @@
-import { memo, type JSX } from 'react'
+import { type JSX, memo } from 'react'
 import type { BadgeProps } from '@/components/atoms/Badge'
 import { ScoreCard } from '@/components/molecules/ScoreCard'
 import { getScoreResult } from '@/components/molecules/ScoreLine'
