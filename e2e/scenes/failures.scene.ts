@@ -70,3 +70,17 @@ scene('a phone without a camera', async ({ app, capture }) => {
     await openCapture(app)
     await capture('capture-no-camera')
 })
+
+scene('a rendering error', async ({ app, page, capture }) => {
+    await app.loadSampleSet('done')
+    // The report cannot be derived from a list that holds null.
+    await app.editData(({ services }) =>
+        services.database.executeBatch([
+            { sql: "UPDATE possession_lists SET possessions = '[null]'", params: [] },
+        ]),
+    )
+    await app.start()
+    await page.getByRole('button', { name: /\. Done\./ }).click()
+    await page.getByText('This screen could not be shown').waitFor()
+    await capture('rendering-error')
+})

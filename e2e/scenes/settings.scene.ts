@@ -48,3 +48,13 @@ scene('settings with the sample season', async ({ app, page, capture }) => {
     await expect(page.getByRole('button', { name: 'Cancel' })).toBeDisabled()
     await capture('settings-restoring')
 })
+
+scene('a backup whose share result is unknown', async ({ app, page, capture }) => {
+    await app.loadSampleSet('done')
+    await app.start()
+    await openSettings(page)
+    await page.getByRole('button', { name: 'Back up now' }).click()
+    await page.getByRole('button', { name: 'As on Android' }).click()
+    await page.getByText('Did you save the backup?').waitFor()
+    await capture('settings-backup-question')
+})

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import type { ShareRequest } from '@/services/device/sharing'
+import type { ShareRequest, ShareResult } from '@/services/device/sharing'
 import { getFileUrl } from '../serverClient'
 
 interface ShareSheetProps {
     request: ShareRequest
-    onClose: (result: 'shared' | 'cancelled') => void
+    onClose: (result: ShareResult) => void
 }
 
 export function ShareSheet({ request, onClose }: ShareSheetProps): ReactElement {
@@ -23,6 +23,7 @@ export function ShareSheet({ request, onClose }: ShareSheetProps): ReactElement 
             {request.message && <p>{request.message}</p>}
             <footer>
                 <button onClick={() => onClose('cancelled')}>Cancel</button>
+                <button onClick={() => onClose('unknown')}>As on Android</button>
                 <button onClick={() => onClose('shared')}>Done</button>
             </footer>
         </>

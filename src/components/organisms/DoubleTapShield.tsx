@@ -8,7 +8,7 @@ import {
     useRef,
     useState,
 } from 'react'
-import { type GestureResponderEvent,StyleSheet, View } from 'react-native'
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native'
 import { DoubleTapShieldContext } from '@/hooks/useDoubleTapShield'
 import { INPUT_LOCK_MS } from '@/hooks/useInputLock'
 import { TOUCH_TARGET } from '@/theme'
