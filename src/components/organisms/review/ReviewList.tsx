@@ -25,8 +25,10 @@ export function ReviewList({ review }: ReviewListProps): JSX.Element {
     const [{ width, height }, handleLayout] = useMeasuredSize()
     const [isLoaded, setIsLoaded] = useState(false)
     const isCompact = width / useWindowDimensions().fontScale < MIN_LABELED_WIDTH
-    const isAnimated = !useReducedMotion()
     const selectedIndex = items.findIndex(({ key }) => key === selection.selectedKey)
+    const [initialIndex] = useState(selectedIndex)
+    // The list opens on its selection. An animated scroll can be lost while it is first laid out.
+    const isAnimated = !useReducedMotion() && selectedIndex !== initialIndex
 
     useEffect(() => {
         if (!isLoaded || selectedIndex < 0) return
@@ -57,6 +59,7 @@ export function ReviewList({ review }: ReviewListProps): JSX.Element {
                 ref={listRef}
                 testID="review-list"
                 data={items}
+                initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
                 keyExtractor={item => item.key}
                 getItemType={item => item.kind}
                 maintainVisibleContentPosition={{ disabled: true }}
