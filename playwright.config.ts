@@ -25,6 +25,8 @@ export default defineConfig({
     ],
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
+    // The report names a test that passed only at its second try as flaky.
+    retries: process.env.CI ? 1 : 0,
     reporter: 'list',
     // A test may track a whole video with the real tracker.
     timeout: 180_000,
