@@ -5,6 +5,7 @@ import {
     ReduceMotion,
     type SharedValue,
     useAnimatedReaction,
+    useReducedMotion,
     useSharedValue,
     withDelay,
     withTiming,
@@ -24,22 +25,22 @@ export interface Replay {
 
 /** Plays `keyframes` on mounting. Under Reduce Motion it shows the end until `play` is called. */
 export function useReplay(keyframes: readonly ReplayKeyframe[]): Replay {
-    const elapsedMs = useSharedValue(0)
-    const [possessionIndex, setPossessionIndex] = useState(keyframes[0].possessionIndex)
+    const isMotionReduced = useReducedMotion()
     const durationMs = keyframes[keyframes.length - 1].tMs
+    const elapsedMs = useSharedValue(isMotionReduced ? durationMs : 0)
+    const [possessionIndex, setPossessionIndex] = useState(keyframes[0].possessionIndex)
 
-    const startAnimation = useCallback(
-        (reduceMotion: ReduceMotion) => {
-            const timing = { duration: durationMs, easing: Easing.linear, reduceMotion }
-            elapsedMs.set(0)
-            elapsedMs.set(withDelay(START_DELAY_MS, withTiming(durationMs, timing), reduceMotion))
-        },
-        [durationMs, elapsedMs],
-    )
+    const play = useCallback(() => {
+        const reduceMotion = ReduceMotion.Never
+        const timing = { duration: durationMs, easing: Easing.linear, reduceMotion }
+        elapsedMs.set(0)
+        elapsedMs.set(withDelay(START_DELAY_MS, withTiming(durationMs, timing), reduceMotion))
+    }, [durationMs, elapsedMs])
     useEffect(() => {
-        startAnimation(ReduceMotion.System)
+        if (isMotionReduced) elapsedMs.set(durationMs)
+        else play()
         return () => cancelAnimation(elapsedMs)
-    }, [elapsedMs, startAnimation])
+    }, [durationMs, elapsedMs, isMotionReduced, play])
 
     useAnimatedReaction(
         () => keyframes.find(({ tMs }) => tMs >= elapsedMs.get())?.possessionIndex,
@@ -49,5 +50,5 @@ export function useReplay(keyframes: readonly ReplayKeyframe[]): Replay {
             }
         },
     )
-    return { elapsedMs, possessionIndex, play: () => startAnimation(ReduceMotion.Never) }
+    return { elapsedMs, possessionIndex, play }
 }
